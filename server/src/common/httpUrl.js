@@ -1,0 +1,1 @@
+export const isHttpUrl = (value) => /^https?:\/\/\S+$/i.test(value) && URL.canParse(value);

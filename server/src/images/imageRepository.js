@@ -1,0 +1,1 @@
+export const findImageOwner = (database, id) => database('images').where({ id }).first('registryId');

@@ -1,0 +1,11 @@
+import { runCommand, stopOnSignal } from './commands/runCommand.js';
+import { readConfig } from './config.js';
+import { createContext } from './createContext.js';
+import { startServer } from './startServer.js';
+
+await runCommand(async () => {
+  const context = createContext(readConfig(process.env));
+  const server = await startServer(context);
+  context.logger.info({ port: server.port }, 'server listening');
+  stopOnSignal(server.stop);
+});

@@ -1,0 +1,61 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { JOB_TYPES, PERIODIC_TASKS } from './jobTypes.js';
+import { leaseDueJob, updateJob } from './jobRepository.js';
+
+const WORKER_COUNT = 4;
+const POLL_INTERVAL_MS = 1000;
+const LEASE_MS = 30_000;
+const FIRST_RETRY_DELAY_MS = 5000;
+const MAX_RETRY_DELAY_MS = 60 * 60 * 1000;
+
+const addMilliseconds = (date, milliseconds) => new Date(date.getTime() + milliseconds);
+
+async function runJob(context, job) {
+  const { database, clock, logger } = context;
+  const { run, maxAttempts } = JOB_TYPES[job.type];
+  try {
+    await run(context, job.payload);
+  } catch (error) {
+    logger.warn({ error, jobId: job.id, type: job.type, attemptCount: job.attemptCount }, 'job failed');
+    if (job.attemptCount < maxAttempts) {
+      const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (job.attemptCount - 1), MAX_RETRY_DELAY_MS);
+      return updateJob(database, job.id, { runAt: addMilliseconds(clock.now(), delayMs) });
+    }
+  }
+  return updateJob(database, job.id, { finishedAt: clock.now() });
+}
+
+/** Runs jobs one after another until none is due or `signal` aborts. */
+export async function runDueJobs(context, signal) {
+  while (!signal?.aborted) {
+    const now = context.clock.now();
+    const job = await leaseDueJob(context.database, { now, leaseEnd: addMilliseconds(now, LEASE_MS) });
+    if (!job) return;
+    await runJob(context, job);
+  }
+}
+
+async function repeatUntilAborted(context, { run, intervalMs }, signal) {
+  while (!signal.aborted) {
+    await run(context, signal).catch((error) => context.logger.error({ error }, 'background task failed'));
+    await sleep(intervalMs, undefined, { signal }).catch(() => {});
+  }
+}
+
+/** `stop` resolves once the jobs in progress have finished. */
+export function startJobRunner(context) {
+  const controller = new AbortController();
+  const workers = Array.from({ length: WORKER_COUNT }, () => ({
+    run: runDueJobs,
+    intervalMs: POLL_INTERVAL_MS,
+  }));
+  const loops = [...workers, ...PERIODIC_TASKS].map((task) =>
+    repeatUntilAborted(context, task, controller.signal),
+  );
+  return {
+    async stop() {
+      controller.abort();
+      await Promise.all(loops);
+    },
+  };
+}

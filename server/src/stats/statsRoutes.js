@@ -1,0 +1,9 @@
+import { Router } from 'express';
+
+export function createStatsRoutes() {
+  return Router();
+}
+
+export function createViewRoutes() {
+  return Router();
+}
