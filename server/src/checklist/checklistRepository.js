@@ -5,9 +5,9 @@ const selectEntries = (database, userId) => database('checklistEntries').where({
 
 export const listEntries = (database, userId) => selectEntries(database, userId).orderBy('position');
 
-/** Includes the keys of deleted entries. */
-export const listTemplateKeys = (database, userId) =>
-  database('checklistEntries').where({ userId }).whereNotNull('templateKey').pluck('templateKey');
+/** Includes deleted entries. */
+export const listStoredDefaults = (database, userId) =>
+  database('checklistEntries').where({ userId }).whereNotNull('templateKey').select('templateKey');
 
 export const getEntryTotals = (transaction, userId) =>
   selectEntries(transaction, userId).count({ entryCount: '*' }).max({ maxPosition: 'position' }).first();

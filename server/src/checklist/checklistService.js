@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { differenceBy } from 'es-toolkit';
 import { lockActiveUser } from '../account/userService.js';
 import { LIMITS } from '../common/apiSpec.js';
 import { ConflictError, GoneError, NotFoundError } from '../common/errors.js';
@@ -9,7 +10,7 @@ import {
   getEntryTotals,
   insertEntries,
   listEntries,
-  listTemplateKeys,
+  listStoredDefaults,
   updateEntry,
 } from './checklistRepository.js';
 import { DEFAULT_ENTRIES } from './defaultEntries.js';
@@ -33,8 +34,8 @@ async function appendEntries(transaction, userId, entries) {
 
 /** A deleted default keeps its tombstone, so it is never missing. */
 async function listMissingDefaults(database, userId) {
-  const storedKeys = new Set(await listTemplateKeys(database, userId));
-  return DEFAULT_ENTRIES.filter(({ templateKey }) => !storedKeys.has(templateKey));
+  const storedDefaults = await listStoredDefaults(database, userId);
+  return differenceBy(DEFAULT_ENTRIES, storedDefaults, ({ templateKey }) => templateKey);
 }
 
 async function addMissingDefaults(transaction, userId) {
