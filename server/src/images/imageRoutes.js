@@ -1,9 +1,44 @@
-import { Router } from 'express';
+import { raw, Router } from 'express';
+import { LIMITS, SCHEMAS } from '../common/apiSpec.js';
+import { NotFoundError } from '../common/errors.js';
+import { getOwnership } from '../registries/registryRoutes.js';
+import { findImageVariant } from './imageRepository.js';
+import { IMAGE_SIZES } from './imageVariants.js';
+import { serializePhoto } from './photoSerializer.js';
+import { authorizeUpload, storePhoto } from './photoService.js';
 
-export function createImageDownloadRoutes() {
-  return Router();
+const ID_PATTERN = new RegExp(SCHEMAS.Id.pattern);
+
+const IMAGE_HEADERS = {
+  // A shared cache would keep serving a photo after its registry is deleted.
+  'Cache-Control': 'private, max-age=31536000, immutable',
+  'Cross-Origin-Resource-Policy': 'cross-origin',
+  'X-Robots-Tag': 'noindex',
+};
+
+/** The random image id is the only credential. */
+export function createImageDownloadRoutes({ database }) {
+  return Router().get('/images/:id/:size.webp', async (request, response) => {
+    const { id, size } = request.params;
+    const isValidPath = ID_PATTERN.test(id) && IMAGE_SIZES.includes(size);
+    const bytes = isValidPath && (await findImageVariant(database, { id, size }));
+    if (!bytes) throw new NotFoundError('image not found');
+    response.set(IMAGE_HEADERS).type('webp').send(bytes);
+  });
 }
 
-export function createPhotoUploadRoutes() {
-  return Router();
+export function createPhotoUploadRoutes(context) {
+  return Router().put(
+    '/registries/:id/photos/:photoId',
+    async (request, _response, next) => {
+      await authorizeUpload(context, getOwnership(request));
+      next();
+    },
+    raw({ limit: LIMITS.maxPhotoBytes }),
+    async (request, response) => {
+      const { photoId } = request.params;
+      await storePhoto(context, { ...getOwnership(request), photoId, bytes: request.body });
+      response.json(serializePhoto(context.config.publicUrl, photoId));
+    },
+  );
 }
