@@ -1,0 +1,73 @@
+const { randomInt, randomUUID } = require('node:crypto');
+const axios = require('axios');
+
+const generateEmail = () => `parent-${randomUUID().slice(0, 8)}@example.com`;
+
+/** Only a header value, from the IPv6 documentation range: it gives each client its own rate limits. */
+const generateClientAddress = () =>
+  `2001:db8:${randomInt(65_536).toString(16)}:${randomInt(65_536).toString(16)}::1`;
+
+/** Returns `send(method, path, body)`, which resolves to the response body and rejects on an error status. */
+function createSender(token) {
+  const client = axios.create({
+    baseURL: process.env.TEST_API_URL,
+    adapter: 'http',
+    proxy: false,
+    headers: {
+      Accept: 'application/json',
+      'X-Forwarded-For': generateClientAddress(),
+      Authorization: token && `Bearer ${token}`,
+    },
+  });
+  return async (method, url, data) => (await client.request({ method, url, data })).data;
+}
+
+const sendAnonymously = (...request) => createSender()(...request);
+
+function createOwnerApi(session) {
+  const send = createSender(session.token);
+  return {
+    session,
+    user: session.user,
+    send,
+    createRegistry: (fields) => send('POST', '/registries', { title: 'Baby Martin', ...fields }),
+    createItem: (registry, fields) =>
+      send('POST', `/registries/${registry.id}/items`, { name: 'Folding bath', ...fields }),
+    getRegistry: (registry) => send('GET', `/registries/${registry.id}`),
+  };
+}
+
+/** Arranges and inspects a user's data on the test server, bypassing the app. */
+async function createOwner({ email = generateEmail(), locale = 'en', isPremium = false } = {}) {
+  const premiumUntil = isPremium ? '2100-01-01T00:00:00Z' : undefined;
+  return createOwnerApi(await sendAnonymously('POST', '/dev/sessions', { email, locale, premiumUntil }));
+}
+
+/** A paid owner with a copy of the illustrated demo data. */
+const createDemoOwner = async ({ locale = 'en' } = {}) =>
+  createOwnerApi(await sendAnonymously('POST', '/dev/demo-sessions', { locale }));
+
+const createClaim = (registry, item, fields) =>
+  sendAnonymously('POST', '/claims', {
+    slug: registry.shareSlug,
+    itemId: item.id,
+    giverName: 'Mamie',
+    ...fields,
+  });
+
+/** Returns the code and the magic-link token of the newest sign-in mail to `email`. */
+async function readSignInMail(email) {
+  const { messages } = await sendAnonymously('GET', '/dev/mailbox');
+  const { subject, text } = messages.find((message) => message.to === email);
+  return { code: subject.match(/\d{6}/)[0], token: text.match(/sign-in\/([\w-]+)/)[1] };
+}
+
+module.exports = {
+  createClaim,
+  createDemoOwner,
+  createOwner,
+  generateClientAddress,
+  generateEmail,
+  readSignInMail,
+  sendAnonymously,
+};
