@@ -1,0 +1,3 @@
+export const getCreateBody = ({ targetId, fields }) => ({ ...fields, id: targetId });
+
+export const getUpdateBody = ({ editedAt, fields }) => ({ ...fields, editedAt });
