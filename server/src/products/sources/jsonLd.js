@@ -1,0 +1,30 @@
+import { attempt, isPlainObject, mapValues } from 'es-toolkit';
+import { jsonrepair } from 'jsonrepair';
+import { readSchemaProduct } from './schemaProduct.js';
+import { getNodes, toList } from './schemaValues.js';
+
+/** Templates leave raw line breaks, trailing commas and unescaped quotes. A block beyond repair gives null. */
+function parseBlock(text) {
+  const json = text
+    .replace(/^[^[{]*(<!\[CDATA\[)?[^[{]*/, '')
+    .replace(/(\/[/*]\s*)?(\]\]>|-->)[\s*/]*$|;\s*$/, '');
+  return attempt(() => JSON.parse(json))[1] ?? attempt(() => JSON.parse(jsonrepair(json)))[1];
+}
+
+/** Replaces each `{ "@id": … }` property value of a top-level node with the top-level node that it names. */
+function resolveReferences(nodes) {
+  const nodeById = new Map(nodes.map((node) => [node['@id'], node]));
+  const resolveValue = (value) =>
+    isPlainObject(value) && value['@id'] ? { ...nodeById.get(value['@id']), ...value } : value;
+  return nodes.map((node) => mapValues(node, (value) => toList(value).map(resolveValue)));
+}
+
+/** @param {import('../parsePage.js').Page} page */
+export function readJsonLd(page) {
+  const nodes = page
+    .$('script[type*="ld+json" i]')
+    .toArray()
+    .flatMap((script) => getNodes(parseBlock(page.$(script).text())))
+    .flatMap(({ '@graph': graph, ...node }) => [node, ...getNodes(graph)]);
+  return readSchemaProduct(resolveReferences(nodes), page);
+}
