@@ -5,10 +5,13 @@ import { createContext } from '../src/createContext.js';
 import { createApp } from '../src/http/createApp.js';
 import { startServer } from '../src/startServer.js';
 import { createDevRoutes } from './devRoutes.js';
+import { fakeReceiptVerifier } from './fakeReceiptVerifier.js';
+import { createPushRecorder } from './pushRecorder.js';
+import { createShopRoutes } from './shop/shopRoutes.js';
 import { startSmtpSink } from './smtpSink.js';
 
 /** The real server with stand-ins for mail, shop, billing and push. `environment` overrides the defaults. */
-export async function startDevServer(environment) {
+export async function startDevServer(environment, { addressPolicy } = {}) {
   const smtpSink = await startSmtpSink();
   const config = readConfig({
     MAIL_FROM: 'Nidelle <hello@nidelle.example>',
@@ -17,12 +20,18 @@ export async function startDevServer(environment) {
     ...environment,
     SMTP_URL: smtpSink.url,
   });
-  const context = createContext(config);
+  const pushRecorder = createPushRecorder();
+  const context = createContext(config, {
+    addressPolicy,
+    receiptVerifier: fakeReceiptVerifier,
+    pushSender: pushRecorder,
+  });
 
   const app = express();
   // The browser preview has another origin. A phone needs no CORS.
   app.use(cors({ exposedHeaders: ['Server-Time'] }));
-  app.use(createDevRoutes(context, { smtpSink }));
+  app.use(createDevRoutes(context, { smtpSink, pushRecorder }));
+  app.use(createShopRoutes(config));
   app.use(createApp(context));
 
   const server = await startServer(context, app);

@@ -9,14 +9,16 @@ await runCommand(async () => {
   const { databaseUrl, drop } = await createTemporaryDatabase();
   const port = await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
-  const server = await startDevServer({
+  const environment = {
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',
     PORT: String(port),
     PUBLIC_URL: url,
     // Lets each test choose its own client address with X-Forwarded-For, and so its own rate limits.
     TRUST_PROXY: '1',
-  });
+  };
+  const addressPolicy = (target) => target.address === '127.0.0.1' && target.port === port;
+  const server = await startDevServer(environment, { addressPolicy });
   stopOnSignal(() => server.stop().then(drop));
   console.log(url);
 });
