@@ -19,3 +19,23 @@ export async function findImageVariant(database, { id, size }) {
     .first({ bytes: `${size}Webp` });
   return image?.bytes;
 }
+
+export const listImagesToCheck = (database, { now, limit }) =>
+  database('images')
+    .where('referenceCheckAt', '<=', now)
+    .orderBy('referenceCheckAt')
+    .limit(limit)
+    .select('id', 'registryId');
+
+export const findImageToCheck = (transaction, { id, now }) =>
+  transaction('images').where({ id }).where('referenceCheckAt', '<=', now).first('wasUnreferenced');
+
+export const findItemWithImage = (transaction, { registryId, imageId }) =>
+  transaction('items')
+    .where({ registryId, deletedAt: null })
+    .where((query) => query.where({ photoId: imageId }).orWhere({ copiedImageId: imageId }))
+    .first('id');
+
+export const updateImage = (transaction, id, fields) => transaction('images').where({ id }).update(fields);
+
+export const deleteImage = (transaction, id) => transaction('images').where({ id }).delete();
