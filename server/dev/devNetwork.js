@@ -5,9 +5,15 @@ const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
 const listInterfaces = () => Object.values(networkInterfaces()).flat();
 
+const formatUrlHost = (host) => (host.includes(':') ? `[${host}]` : host);
+
+/** Where the server reaches itself, which `PUBLIC_URL` does not guarantee behind a firewall or for an emulator. */
+export const getLocalUrl = ({ host, port }) =>
+  `http://${WILDCARD_HOSTS.includes(host) ? '127.0.0.1' : formatUrlHost(host)}:${port}`;
+
 /** The host name under which a phone on the same network reaches a server that listens on `host`. */
 export function findReachableHost(host = '0.0.0.0', interfaces = listInterfaces()) {
-  if (!WILDCARD_HOSTS.includes(host)) return host.includes(':') ? `[${host}]` : host;
+  if (!WILDCARD_HOSTS.includes(host)) return formatUrlHost(host);
   const addresses = interfaces
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
     .map(({ address }) => address);

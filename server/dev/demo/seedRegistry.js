@@ -8,6 +8,7 @@ import { createItem } from '../../src/items/itemService.js';
 import { JOB_TYPES } from '../../src/jobs/jobTypes.js';
 import { createRegistry, editRegistry } from '../../src/registries/registryService.js';
 import { recordView } from '../../src/stats/viewService.js';
+import { getLocalUrl } from '../devNetwork.js';
 import { SHOP_CURRENCY, getPhotoPath, getProductPath } from '../shop/catalogue.js';
 import { renderPhoto } from '../shop/shopPhotos.js';
 
@@ -21,11 +22,15 @@ function backdateContext(context, duration) {
   return { ...context, clock: { now: () => subtractFromNow(context, duration).toJSDate() } };
 }
 
-function getItemFields({ publicUrl }, productsBySlug, { product: slug, photo = slug, claims, ...fields }) {
-  const ownFields = { ...fields, currency: SHOP_CURRENCY, imageUrl: publicUrl + getPhotoPath(photo) };
+function getItemFields(config, productsBySlug, { product: slug, photo = slug, claims, ...fields }) {
+  const ownFields = {
+    ...fields,
+    currency: SHOP_CURRENCY,
+    imageUrl: getLocalUrl(config) + getPhotoPath(photo),
+  };
   if (!slug) return ownFields;
   const { name, category, price } = productsBySlug[slug];
-  return { name, category, price, sourceUrl: publicUrl + getProductPath(slug), ...ownFields };
+  return { name, category, price, sourceUrl: config.publicUrl + getProductPath(slug), ...ownFields };
 }
 
 async function seedClaim(context, { registry, item, guestsByKey }, claimData) {
