@@ -1,9 +1,10 @@
-import { maxBy } from 'es-toolkit';
-import { isShopName } from './productName.js';
+import { maxBy, uniq } from 'es-toolkit';
+import { isShopName, splitSegments } from './productName.js';
 import { computeSimilarity } from './text.js';
 import { getRenderedText } from './textLines.js';
 
-const MAX_CANDIDATE_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 300;
+const MAX_HEADING_LENGTH = 500;
 // Without a matching `h1`, another element must resemble the title more closely.
 const CANDIDATE_TIERS = [
   { selector: 'h1', minSimilarity: 0.35 },
@@ -21,8 +22,9 @@ export function findProductHeading($, { titles, shopNames }) {
       .toArray()
       .slice(0, MAX_CANDIDATE_COUNT)
       .map((element) => ({ element, text: getRenderedText(element) }))
-      .filter(({ text }) => text && !isShopName(text, shopNames));
-  const getSimilarity = ({ text }) => Math.max(0, ...titles.map((title) => computeSimilarity(text, title)));
+      .filter(({ text }) => text && text.length <= MAX_HEADING_LENGTH && !isShopName(text, shopNames));
+  const names = uniq(titles.flatMap((title) => [title, splitSegments(title)[0]]));
+  const getSimilarity = ({ text }) => Math.max(0, ...names.map((name) => computeSimilarity(text, name)));
 
   for (const { selector, minSimilarity } of CANDIDATE_TIERS) {
     const heading = maxBy(listCandidates(selector), getSimilarity);

@@ -38,10 +38,13 @@ export const cleanName = (name, { shopNames }) =>
  * Cleans a page title. Titles are written for search engines ("Buy … online | Shop"), so one that contains the
  * product heading gives way to it.
  */
-export function cleanTitle(title, { shopNames, getHeading }) {
+export function cleanTitle(title, { shopNames, titles, getHeading }) {
   const text = toPlainText(title);
   const heading = getHeading();
-  if (heading && computeWordCoverage(heading.text, text) >= MIN_HEADING_COVERAGE) return heading.text;
+  // A shop may give every page the same Open Graph title, so another title can confirm the heading.
+  const confirmingTitles = mentionsShop(text, shopNames) ? [text, ...titles] : [text];
+  const containsHeading = (other) => computeWordCoverage(heading.text, other) >= MIN_HEADING_COVERAGE;
+  if (heading && confirmingTitles.some(containsHeading)) return heading.text;
 
   const unprefixedText = removeShopPrefix(text, shopNames);
   const name = removeSuffix(unprefixedText, (segment) => mentionsShop(segment, shopNames));

@@ -8,14 +8,14 @@ export const normalizeWhitespace = (text) =>
     .replace(/[\u00ad\u200b\u200e\u200f]/g, '')
     .trim();
 
-// Shops leave these in names. Other text in angle brackets belongs to the name.
-const FORMATTING_TAG = /<\/?(?:b|br|em|i|p|small|span|strong|sub|sup)(?:\s[^<>]*)?\/?>/gi;
+// Shops leave these in names. Other text in angle brackets, an unpaired `<b>` included, belongs to the name.
+const FORMATTING_MARKUP = /<br ?\/?>|<(b|em|i|p|small|span|strong|sub|sup)(?:\s[^<>]*)?>(.*?)<\/\1>/gi;
 
 const decodeEntities = (text) => (text.includes('&') ? load(text.replaceAll('<', '&lt;')).text() : text);
 
 /** Decodes twice, since templates often escape text that is already escaped. */
 export const toPlainText = (text) =>
-  normalizeWhitespace(decodeEntities(decodeEntities(text)).replace(FORMATTING_TAG, ' '));
+  normalizeWhitespace(decodeEntities(decodeEntities(text)).replace(FORMATTING_MARKUP, ' $2 '));
 
 /** Lowercase runs of letters and digits, without accents. */
 export const splitWords = (text) =>

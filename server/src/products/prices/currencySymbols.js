@@ -1,4 +1,4 @@
-import { escapeRegExp } from 'es-toolkit';
+import { escapeRegExp, partition } from 'es-toolkit';
 import { isCurrency } from '../../common/currency.js';
 
 // The first currency applies unless the page's country uses one of the others. `null` means no default.
@@ -62,16 +62,14 @@ const CODES_IN_TEXT = [
   ...['CHF', 'HUF', 'ZAR', 'SAR', 'QAR', 'KWD', 'DZD', 'XPF', 'RSD'],
 ];
 
-/** Matches a symbol or code that is not part of a word, and `US $`. Use it with the flags `iu`. */
-export const CURRENCY_PATTERN = [
-  String.raw`(?<!\p{Script=Latin})(?:US|CA?|AU|NZ|HK|NT) \$`,
-  String.raw`\$ ?(?:US|CA|AU)D?(?!\p{L})`,
-  ...[...CURRENCIES_BY_SYMBOL.keys(), ...CODES_IN_TEXT].map((symbol) => {
-    const start = /^[a-zа-я]/i.test(symbol) ? String.raw`(?<!\p{L})` : '';
-    const end = /[a-zа-яłč]$/i.test(symbol) ? String.raw`(?!\p{L})\.?` : '';
-    return start + escapeRegExp(symbol) + end;
-  }),
+const [LETTER_SYMBOLS, SIGNS] = partition([...CURRENCIES_BY_SYMBOL.keys()], (symbol) => symbol.length > 1);
+const LETTER_PATTERN = [
+  String.raw`(?:US|CA?|AU|NZ|HK|NT) \$`,
+  ...[...LETTER_SYMBOLS, ...CODES_IN_TEXT].map(escapeRegExp),
 ].join('|');
+
+/** Matches a symbol or a code that is not part of a word, `US $` and `$ CA` included. It needs the flags `iu`. */
+export const CURRENCY_PATTERN = String.raw`(?:(?<!\p{L})(?:${LETTER_PATTERN})|\$ ?(?:US|CA|AU)D?)(?!\p{L})\.?|[${SIGNS.join('')}]`;
 
 /**
  * @param {string | undefined} symbol A symbol or an ISO 4217 code, in any case.

@@ -4,8 +4,9 @@ import { CURRENCY_PATTERN } from './currencySymbols.js';
 const NUMBER_PATTERN = String.raw`(?<![\d.,])\d{1,3}(?:[ '’]\d{3})+(?:[.,]\d+)?(?!\d)|(?<!\d)\d+(?:[.,]\d+)*|(?<![\p{L}\d])\.\d+`;
 const NUMBER = new RegExp(String.raw`(?:${NUMBER_PATTERN})(?![\d.,]* ?%)`, 'u');
 const BARE_NUMBER = new RegExp(`^(?:${NUMBER_PATTERN})$`, 'u');
+const DOLLAR_CODES = 'USD|CAD|AUD|NZD|SGD|HKD|MXN';
 const PRICE = new RegExp(
-  String.raw`(?<prefix>${CURRENCY_PATTERN})\s?(?<prefixedNumber>${NUMBER_PATTERN})(?:\s?(?<code>[A-Z]{2}D|MXN)\b)?` +
+  String.raw`(?<prefix>${CURRENCY_PATTERN})\s?(?<prefixedNumber>${NUMBER_PATTERN})(?:\s?(?<code>${DOLLAR_CODES})\b)?` +
     String.raw`|(?<number>${NUMBER_PATTERN})(?:[.,][-–]{1,2})?\s?(?<suffix>${CURRENCY_PATTERN})(?!\d)`,
   'giu',
 );

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { parsePriceText } from '../prices/parsePrice.js';
 import { readDisplayedPrice } from '../prices/readPrice.js';
 import { normalizeWhitespace } from '../text.js';
@@ -43,6 +44,6 @@ export function readAmazon(page) {
       image.attr('data-a-dynamic-image')?.match(/"(http[^"]+)"/)?.[1],
       image.attr('src'),
     ],
-    price: findPrice(page),
+    prices: compact([findPrice(page)]),
   };
 }

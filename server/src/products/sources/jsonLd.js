@@ -1,14 +1,20 @@
-import { attempt, isPlainObject, mapValues } from 'es-toolkit';
+import { attempt, isPlainObject, lowerFirst, mapKeys, mapValues } from 'es-toolkit';
 import { jsonrepair } from 'jsonrepair';
 import { readSchemaProduct } from './schemaProduct.js';
 import { getNodes, toList } from './schemaValues.js';
 
+// `//<![CDATA[`, `/*]]>*/` and `<!--` around the JSON.
+const WRAPPER = /^[\s/*]*(<!\[CDATA\[|<!--)[\s/*]*|(\/[/*] ?)?(\]\]>|-->)[\s/*]*$|;\s*$/g;
+
+/** Some shops write `Offers` and `Price`. */
+const normalizeKeys = (_key, value) =>
+  isPlainObject(value) ? mapKeys(value, (_entry, key) => lowerFirst(key)) : value;
+
 /** Templates leave raw line breaks, trailing commas and unescaped quotes. A block beyond repair gives null. */
 function parseBlock(text) {
-  const json = text
-    .replace(/^[^[{]*(<!\[CDATA\[)?[^[{]*/, '')
-    .replace(/(\/[/*]\s*)?(\]\]>|-->)[\s*/]*$|;\s*$/, '');
-  return attempt(() => JSON.parse(json))[1] ?? attempt(() => JSON.parse(jsonrepair(json)))[1];
+  const json = text.replace(WRAPPER, '');
+  const parse = (source) => JSON.parse(source, normalizeKeys);
+  return attempt(() => parse(json))[1] ?? attempt(() => parse(jsonrepair(json)))[1];
 }
 
 /** Replaces each `{ "@id": … }` property value of a top-level node with the top-level node that it names. */

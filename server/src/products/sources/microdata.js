@@ -1,6 +1,7 @@
 import { getPriceLines, isOtherPriceElement } from '../prices/priceElements.js';
 import { getRenderedText } from '../textLines.js';
 import { readSchemaProduct } from './schemaProduct.js';
+import { hasType } from './schemaValues.js';
 
 const TEXT_PROPERTIES = new Set(['name', 'sku', 'priceCurrency', 'availability']);
 const PRICE_PROPERTIES = new Set(['price', 'lowPrice']);
@@ -37,8 +38,16 @@ function readItems($) {
       owner[property].push(item ?? readValue(element, property));
     }
   }
-  return rootItems;
+  return [...rootItems, documentItem];
+}
+
+/** Many themes close the product's element before its offer. One such offer is the product's; several are not. */
+function adoptOrphanOffer(items) {
+  const offers = items.filter(
+    (item) => item.price?.length === 1 && (!item['@type'] || hasType(item, /Offer$/)),
+  );
+  return offers.length === 1 ? [...items, { '@type': 'Product', offers }] : items;
 }
 
 /** @param {import('../parsePage.js').Page} page */
-export const readMicrodata = (page) => readSchemaProduct(readItems(page.$), page);
+export const readMicrodata = (page) => readSchemaProduct(adoptOrphanOffer(readItems(page.$)), page);

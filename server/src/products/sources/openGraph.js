@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { readMetadataPrice } from '../prices/readPrice.js';
 import { cleanTitle } from '../productName.js';
 
@@ -11,11 +12,11 @@ export function readOpenGraph(page) {
   const sharedCurrency = PRICE_PREFIXES.map((prefix) => meta.get(`${prefix}:currency`)).find(Boolean);
   const prices = PRICE_PREFIXES.map((prefix) => {
     const currencyText = meta.get(`${prefix}:currency`) ?? sharedCurrency;
-    return readMetadataPrice({ value: meta.get(`${prefix}:amount`), currencyText }, page);
+    return readMetadataPrice({ value: meta.get(`${prefix}:amount`) ?? meta.get(prefix), currencyText }, page);
   });
   return {
     name: title && cleanTitle(title, page),
     imageUrls: IMAGE_KEYS.map((key) => meta.get(key)),
-    price: prices.find(Boolean),
+    prices: compact(prices),
   };
 }

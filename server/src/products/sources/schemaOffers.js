@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import { readMetadataPrice } from '../prices/readPrice.js';
 import { getNodes, getText, toList } from './schemaValues.js';
 
@@ -27,9 +27,12 @@ function readOfferPrice(offer, page) {
     .find(Boolean);
 }
 
-/** An `AggregateOffer` comes before its own offers, so that `lowPrice` applies unless the URL selects one. */
+/**
+ * A product without `offers` may carry the price itself. An `AggregateOffer` comes before its own offers, so that
+ * `lowPrice` applies unless the URL selects one.
+ */
 const listOffers = (product) =>
-  getNodes(product.offers).flatMap((offer) => [
+  getNodes(product.offers ?? product).flatMap((offer) => [
     offer,
     ...getNodes(offer.offers).map((nestedOffer) => ({ priceCurrency: offer.priceCurrency, ...nestedOffer })),
   ]);
@@ -45,30 +48,39 @@ export function computeUrlScore(node, { url: pageUrl, baseUrl }) {
   return Number(nodeUrl?.pathname === pageUrl.pathname) + 2 * sharedParameters.length + 2 * Number(hasSku);
 }
 
-/**
- * Chooses among the offers of `product` and of its variants: the one that the URL selects, else the first that
- * is in stock, which is the one that shops display.
- *
- * @returns {{ variant: object, price: import('../productInfo.js').Price } | undefined}
- */
-export function selectOffer(product, page) {
-  const candidates = [product, ...getNodes(product.hasVariant)].flatMap((variant) =>
-    listOffers(variant).map((offer) => ({ variant, offer, price: readOfferPrice(offer, page) })),
+/** WooCommerce publishes the price before tax where the shop enters prices that way. */
+const excludesTax = (offer) =>
+  getNodes(offer.priceSpecification).some(
+    ({ valueAddedTaxIncluded }) => String(valueAddedTaxIncluded) === 'false',
   );
-  const computeScore = ({ variant, offer, price }) => {
-    const variantScore = variant === product ? 1 : computeUrlScore(variant, page);
-    const urlScore = Math.max(variantScore, computeUrlScore(offer, page));
-    const isAvailable = !UNAVAILABLE.test(getText(offer.availability) ?? '');
-    return 4 * urlScore + 2 * Number(isAvailable) + Number(price.currency === page.countryCurrency);
+
+function describeOffer({ product, variant, offer }, page) {
+  const price = readOfferPrice(offer, page);
+  // A product's own offers count as having the page's path.
+  const variantScore = variant === product ? 1 : computeUrlScore(variant, page);
+  return {
+    variant,
+    price: price && { ...price, excludesTax: excludesTax(offer) },
+    urlScore: Math.max(variantScore, computeUrlScore(offer, page)),
+    isAvailable: !UNAVAILABLE.test(getText(offer.availability) ?? ''),
+    hasLocalCurrency: price?.currency === page.countryCurrency,
   };
-  const selectedCandidate = maxBy(
-    candidates.filter(({ price }) => price),
-    computeScore,
-  );
-  if (!selectedCandidate) return undefined;
-  const { variant, price } = selectedCandidate;
-  const isSelectedByUrl = candidates.some(
-    (other) => other.price && computeScore(other) + 4 <= computeScore(selectedCandidate),
-  );
-  return { variant: isSelectedByUrl ? variant : product, price };
+}
+
+/**
+ * Returns the prices of `product` and its variants. If the URL selects some, it returns only those, and their
+ * variant. Offers in stock come first, as they do on the page.
+ */
+export function readOffers(product, page) {
+  const offers = [product, ...getNodes(product.hasVariant)]
+    .flatMap((variant) =>
+      listOffers(variant).map((offer) => describeOffer({ product, variant, offer }, page)),
+    )
+    .filter(({ price }) => price);
+  const rankedOffers = orderBy(offers, ['urlScore', 'isAvailable', 'hasLocalCurrency'], ['desc']);
+  const bestOffers = rankedOffers.filter(({ urlScore }) => urlScore === rankedOffers[0].urlScore);
+  return {
+    prices: bestOffers.map(({ price }) => price),
+    selectedVariant: bestOffers.length < offers.length ? bestOffers[0].variant : undefined,
+  };
 }

@@ -1,7 +1,7 @@
 import { maxBy, uniq } from 'es-toolkit';
-import { cleanName } from '../productName.js';
+import { cleanName, cleanTitle } from '../productName.js';
 import { computeSimilarity, toPlainText } from '../text.js';
-import { computeUrlScore, selectOffer } from './schemaOffers.js';
+import { computeUrlScore, readOffers } from './schemaOffers.js';
 import { getNodes, getText, hasType, toList } from './schemaValues.js';
 
 const PRODUCT_TYPE = /^(Product(Group|Model)?|IndividualProduct|SomeProducts|Book)$/i;
@@ -38,13 +38,20 @@ function rankProducts(products, page) {
 
   // Review widgets repeat the product in a node of their own, and some shops give each size a node.
   return candidates
-    .filter(({ name }) => name === best.name || (isOnlyProduct && !name))
+    .filter(({ name }) => isOnlyProduct || name === best.name)
     .toSorted((first, second) => second.score - first.score)
     .map(({ product }) => product);
 }
 
 const getImageUrls = ({ image }) =>
   toList(image).map((entry) => getText(entry?.contentUrl ?? entry?.url ?? entry));
+
+function readName(nodes, page) {
+  const name = getText(nodes.map((node) => node.name));
+  if (!name) return undefined;
+  // Search engine plug-ins copy the page's title into the product's name.
+  return toPlainText(name) === page.documentTitle ? cleanTitle(name, page) : cleanName(name, page);
+}
 
 /**
  * Reads the page's own product from schema.org nodes, which come from JSON-LD or from microdata.
@@ -53,12 +60,13 @@ const getImageUrls = ({ image }) =>
  */
 export function readSchemaProduct(rootNodes, page) {
   const products = rankProducts(rootNodes.flatMap(collectProducts), page);
-  const offer = products.map((product) => selectOffer(product, page)).find(Boolean);
-  const nodes = [offer?.variant ?? [], products].flat();
-  const name = getText(nodes.map((node) => node.name));
+  const offersByProduct = products.map((product) => readOffers(product, page));
+  const selectedVariant = offersByProduct[0]?.selectedVariant;
+  const nodes = selectedVariant ? [selectedVariant, ...products] : products;
   return {
-    name: name && cleanName(name, page),
+    name: readName(nodes, page),
     imageUrls: [...nodes, ...getNodes(products[0]?.hasVariant)].flatMap(getImageUrls),
-    price: offer?.price,
+    prices: offersByProduct.flatMap(({ prices }) => prices),
+    isSelectedByUrl: Boolean(selectedVariant),
   };
 }

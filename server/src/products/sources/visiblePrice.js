@@ -1,21 +1,24 @@
 import { minBy } from 'es-toolkit';
-import { findPrices } from '../prices/parsePrice.js';
 import { getClassWords, getPriceLines, isOtherPriceElement } from '../prices/priceElements.js';
-import { isOtherAmount } from '../prices/priceWording.js';
-import { readDisplayedPrice } from '../prices/readPrice.js';
+import { readLinePrice } from '../prices/readLinePrice.js';
+import { getTextLines } from '../textLines.js';
 
 const MAX_LINES_BEFORE = 8;
-const MAX_LINES_AFTER = 50;
+const MAX_LINES_AFTER = 80;
 // A line above the heading counts as this many lines below it.
 const LINE_BEFORE_WEIGHT = 4;
 // A price that no class names as one counts as this many lines further away.
 const UNMARKED_PRICE_PENALTY = 15;
-// An amount inside a sentence is seldom the price.
-const MAX_LINE_LENGTH = 100;
+const MAX_UNMARKED_DISTANCE = 30;
+const MIN_CARD_COUNT = 3;
+const MAX_SIBLING_COUNT = 20;
+const MAX_CARD_LINE_COUNT = 12;
 
 const OTHER_SECTION_TAGS = new Set(['nav', 'footer', 'dialog']);
 const OTHER_SECTION_CLASS =
-  /\b(related|recommend\w*|similar|up ?sells?|cross ?sells?|recently viewed|mini ?cart|announcement|newsletter)\b/;
+  /\b(related|recommend\w*|similar|(up|cross) ?sells?|recently viewed|mini ?cart|announcement|newsletter|modal|popup)\b/;
+const PRICE_ATTRIBUTE = /price|prix|preis|prec[io]|prezzo|prijs/i;
+const DELIVERY_CLASS = /\b(shipping|delivery|livraison)\b/;
 
 function listAncestors(element) {
   const ancestors = [];
@@ -23,25 +26,35 @@ function listAncestors(element) {
   return ancestors;
 }
 
-const isOtherSection = (element) =>
-  OTHER_SECTION_TAGS.has(element.name) || OTHER_SECTION_CLASS.test(getClassWords(element));
-
-const isMarkedAsPrice = (element) =>
-  [...listAncestors(element).slice(0, 4)].some(({ attribs }) =>
-    /price|prix|preis|prec[io]|prezzo|prijs/i.test(Object.values(attribs).join(' ')),
+function isExcluded(element) {
+  const classWords = getClassWords(element);
+  return (
+    OTHER_SECTION_TAGS.has(element.name) ||
+    OTHER_SECTION_CLASS.test(classWords) ||
+    isOtherPriceElement(element, classWords)
   );
-
-/** The first amount of `line` that its neighbouring words do not describe as something else. */
-function findLinePrice({ text }, previousLine) {
-  if (text.length > MAX_LINE_LENGTH) return undefined;
-  const prices = findPrices(text);
-  return prices.find(({ startIndex, endIndex }, index) => {
-    const textBefore = text.slice(prices[index - 1]?.endIndex ?? 0, startIndex);
-    const textAfter = text.slice(endIndex, prices[index + 1]?.startIndex);
-    const label = startIndex === 0 && previousLine?.text.endsWith(':') ? previousLine.text : textBefore;
-    return !isOtherAmount({ textBefore: label, textAfter });
-  });
 }
+
+/** A card of another product is a short block with a picture and a link, among several like it. */
+function isProductCard(element, $) {
+  const getFirstClass = ({ attribs }) => attribs.class?.split(' ')[0];
+  const isCard = (sibling) =>
+    sibling.name === element.name &&
+    getFirstClass(sibling) === getFirstClass(element) &&
+    $(sibling).find('img').length > 0 &&
+    (sibling.name === 'a' || $(sibling).find('a[href]').length > 0) &&
+    getTextLines(sibling).length <= MAX_CARD_LINE_COUNT;
+  return (
+    isCard(element) &&
+    element.parent.children.slice(0, MAX_SIBLING_COUNT).filter(isCard).length >= MIN_CARD_COUNT
+  );
+}
+
+const isDeliveryText = (ancestors) =>
+  ancestors.slice(0, 2).some((element) => DELIVERY_CLASS.test(getClassWords(element)));
+
+const isMarkedAsPrice = (ancestors) =>
+  ancestors.slice(0, 4).some(({ attribs }) => PRICE_ATTRIBUTE.test(Object.values(attribs).join(' ')));
 
 /**
  * Returns the current price that is displayed nearest to the product heading.
@@ -55,7 +68,7 @@ export function findVisiblePrice(page) {
   const headingAncestors = new Set(listAncestors(heading.element));
   const lines = getPriceLines(
     page.$.root()[0],
-    (element) => !headingAncestors.has(element) && (isOtherSection(element) || isOtherPriceElement(element)),
+    (element) => !headingAncestors.has(element) && isExcluded(element),
   );
   const headingIndex = lines.findIndex(({ element }) => listAncestors(element).includes(heading.element));
   if (headingIndex === -1) return null;
@@ -63,11 +76,16 @@ export function findVisiblePrice(page) {
   const candidates = lines.flatMap((line, index) => {
     const offset = index - headingIndex;
     if (offset < -MAX_LINES_BEFORE || offset > MAX_LINES_AFTER) return [];
-    const parsedPrice = findLinePrice(line, lines[index - 1]);
-    const price = parsedPrice && readDisplayedPrice(parsedPrice, page);
+    const price = readLinePrice({ text: line.text, previousText: lines[index - 1]?.text }, page);
     if (!price) return [];
-    const distance = offset < 0 ? -offset * LINE_BEFORE_WEIGHT : offset;
-    return { price, distance: distance + (isMarkedAsPrice(line.element) ? 0 : UNMARKED_PRICE_PENALTY) };
+
+    const ancestors = listAncestors(line.element).filter((element) => !headingAncestors.has(element));
+    if (isDeliveryText(ancestors) || ancestors.some((element) => isProductCard(element, page.$))) return [];
+    const lineDistance = offset < 0 ? -offset * LINE_BEFORE_WEIGHT : offset;
+    if (isMarkedAsPrice(ancestors)) return { price, distance: lineDistance };
+    return lineDistance <= MAX_UNMARKED_DISTANCE
+      ? { price, distance: lineDistance + UNMARKED_PRICE_PENALTY }
+      : [];
   });
   return minBy(candidates, ({ distance }) => distance)?.price ?? null;
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { cleanName, cleanTitle } from '../productName.js';
 import { findVisibleImageUrls } from './visibleImage.js';
 import { findVisiblePrice } from './visiblePrice.js';
@@ -11,5 +12,5 @@ function readName(page) {
 export const readVisibleText = (page) => ({
   name: readName(page),
   imageUrls: findVisibleImageUrls(page),
-  price: findVisiblePrice(page),
+  prices: compact([findVisiblePrice(page)]),
 });

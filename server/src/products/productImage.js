@@ -1,0 +1,32 @@
+import { compact } from 'es-toolkit';
+import { isHttpUrl } from '../common/httpUrl.js';
+
+const MAX_URL_LENGTH = 2048;
+const MIN_WIDTH_PIXELS = 300;
+const ICON_PATH = /\.(svg|ico)$/i;
+const STAND_IN_WORD = /logo|favicon|placeholder/i;
+// `?width=80`, `?imwidth=103`, `photo_100x100.jpg`
+const WIDTH_IN_URL = /[?&](?:w|sw|wid|(?:im)?width)=(\d+)|[_-](\d{2,3})x\d*\.\w+(?:\?|$)/i;
+
+/** A file called `logo.png` is the shop's, unless the product is a "Logo bodysuit". */
+function isPhotoUrl({ href, pathname }, name) {
+  const isStandIn = STAND_IN_WORD.test(pathname.split('/').at(-1)) && !STAND_IN_WORD.test(name);
+  return isHttpUrl(href) && href.length <= MAX_URL_LENGTH && !ICON_PATH.test(pathname) && !isStandIn;
+}
+
+function isThumbnailUrl({ href }) {
+  const [, parameterWidth, fileNameWidth] = href.match(WIDTH_IN_URL) ?? [];
+  return Number(parameterWidth ?? fileNameWidth) < MIN_WIDTH_PIXELS;
+}
+
+/**
+ * Returns the first photo of `results` as an absolute URL. A thumbnail gives way to a larger photo.
+ *
+ * @param {import('./extractProductInfo.js').SourceResult[]} results
+ */
+export function selectImageUrl(results, { baseUrl }, name = '') {
+  const urls = compact(results.flatMap(({ imageUrls }) => imageUrls))
+    .map((imageUrl) => URL.parse(imageUrl.replaceAll('&amp;', '&'), baseUrl))
+    .filter((url) => url && isPhotoUrl(url, name));
+  return (urls.find((url) => !isThumbnailUrl(url)) ?? urls[0])?.href;
+}
