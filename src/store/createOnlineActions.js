@@ -1,5 +1,13 @@
 import { updateClaims } from './claimData';
-import { findById, mergeRegistry, removeById, removeRegistry, updateItems, updateRegistry } from './snapshot';
+import {
+  findById,
+  mergeRegistry,
+  removeById,
+  removeRegistry,
+  updateItems,
+  updateRegistry,
+  upsertRegistry,
+} from './snapshot';
 
 const removeClaims = (snapshot, registryId, shouldRemove) =>
   updateItems(snapshot, registryId, (items) =>
@@ -76,7 +84,7 @@ export function createOnlineActions({ api, replica, syncEngine }) {
     async acceptInvitation(id) {
       const { id: registryId } = await sendRequest(
         () => api.invitations.acceptInvitation(id),
-        (snapshot, registry) => mergeRegistry(removeInvitation(snapshot, id), registry),
+        (snapshot, registry) => upsertRegistry(removeInvitation(snapshot, id), registry),
       );
       await syncEngine.refresh();
       return registryId;

@@ -18,10 +18,9 @@ export function createSyncEngine({ api, replica, services }) {
   const isMissingClaims = (registry) => !registry.hideClaims && !hasClaimData(registry);
 
   const flushTask = createSerialTask(async () => {
-    const hadMutations = replica.getQueue().pending.length > 0;
     const { error, hasConflict } = await queueRunner.sendPendingMutations();
     if (error) scheduleRetry(error);
-    else if (hasConflict || (hadMutations && replica.getSnapshot().registries.some(isMissingClaims))) {
+    else if (hasConflict || replica.getSnapshot().registries.some(isMissingClaims)) {
       // Not awaited, because a refresh waits for this task.
       refreshTask.run();
     }

@@ -21,8 +21,10 @@ export const updateById = (list, id, update) =>
 
 export const appendIfAbsent = (list, element) => (findById(list, element.id) ? list : [...list, element]);
 
-export const upsertById = (list, element) =>
-  updateById(appendIfAbsent(list, element), element.id, () => element);
+/** Never inserts, so the late response to an update cannot restore what a refresh has found deleted. */
+export const replaceById = (list, element) => updateById(list, element.id, () => element);
+
+export const upsertById = (list, element) => replaceById(appendIfAbsent(list, element), element);
 
 export const getNextPosition = (list) => Math.max(0, ...list.map((element) => element.position)) + 1;
 
@@ -35,10 +37,13 @@ export const updateRegistry = (snapshot, registryId, update) => ({
 });
 
 /** Inserts or replaces a registry. One that comes without `items` keeps those in the snapshot. */
-export function mergeRegistry(snapshot, registry) {
+export function upsertRegistry(snapshot, registry) {
   const items = findById(snapshot.registries, registry.id)?.items ?? [];
   return { ...snapshot, registries: upsertById(snapshot.registries, { items, ...registry }) };
 }
+
+export const mergeRegistry = (snapshot, registry) =>
+  updateRegistry(snapshot, registry.id, ({ items }) => ({ items, ...registry }));
 
 export const removeRegistry = (snapshot, registryId) => ({
   ...snapshot,
@@ -52,7 +57,7 @@ export const updateItem = (snapshot, registryId, itemId, update) =>
   updateItems(snapshot, registryId, (items) => updateById(items, itemId, update));
 
 export const mergeItem = (snapshot, item) =>
-  updateItems(snapshot, item.registryId, (items) => upsertById(items, item));
+  updateItems(snapshot, item.registryId, (items) => replaceById(items, item));
 
 const reuseValue = (previous, next) => (isEqual(previous, next) ? previous : next);
 

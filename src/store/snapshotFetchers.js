@@ -1,4 +1,4 @@
-import { mergeRegistry, removeRegistry } from './snapshot';
+import { upsertRegistry, removeRegistry } from './snapshot';
 
 /**
  * @typedef {object} FetchResult
@@ -45,7 +45,7 @@ export async function fetchRegistryData(api, registryId) {
     const registry = await findRegistry(api, registryId);
     return {
       updateSnapshot: (snapshot) =>
-        registry ? mergeRegistry(snapshot, registry) : removeRegistry(snapshot, registryId),
+        registry ? upsertRegistry(snapshot, registry) : removeRegistry(snapshot, registryId),
     };
   } catch (error) {
     return { error };

@@ -1,4 +1,11 @@
-import { appendIfAbsent, getNextPosition, removeById, updateById, upsertById } from '../snapshot';
+import {
+  appendIfAbsent,
+  getNextPosition,
+  removeById,
+  replaceById,
+  updateById,
+  upsertById,
+} from '../snapshot';
 import { getCreateBody, getUpdateBody } from './requestBodies';
 
 const ENTRY_DEFAULTS = { labels: null, done: false, isDefault: false, templateKey: null, linkedItemId: null };
@@ -12,8 +19,6 @@ const applyEntryFields = (entry, fields) => ({
   ...fields,
   labels: fields.label ? null : entry.labels,
 });
-
-const merge = (snapshot, entry) => updateEntries(snapshot, (entries) => upsertById(entries, entry));
 
 const remove = (snapshot, { targetId }) =>
   updateEntries(snapshot, (entries) => removeById(entries, targetId));
@@ -30,7 +35,7 @@ export const CHECKLIST_MUTATIONS = {
         }),
       ),
     send: (api, mutation) => api.checklist.createEntry(getCreateBody(mutation)),
-    merge,
+    merge: (snapshot, entry) => updateEntries(snapshot, (entries) => upsertById(entries, entry)),
     remove,
   },
   updateChecklistEntry: {
@@ -40,7 +45,7 @@ export const CHECKLIST_MUTATIONS = {
         updateById(entries, targetId, (entry) => applyEntryFields(entry, fields)),
       ),
     send: (api, mutation) => api.checklist.updateEntry(mutation.targetId, getUpdateBody(mutation)),
-    merge,
+    merge: (snapshot, entry) => updateEntries(snapshot, (entries) => replaceById(entries, entry)),
     remove,
   },
   deleteChecklistEntry: {

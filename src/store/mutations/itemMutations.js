@@ -8,6 +8,7 @@ import {
   removeRegistry,
   updateItem,
   updateItems,
+  upsertById,
 } from '../snapshot';
 import { getCreateBody, getUpdateBody } from './requestBodies';
 
@@ -71,7 +72,7 @@ export const ITEM_MUTATIONS = {
         appendIfAbsent(items, buildItem(items, mutation, getLocalPhoto)),
       ),
     send: (api, mutation) => api.items.createItem(mutation.registryId, getCreateBody(mutation)),
-    merge: mergeItem,
+    merge: (snapshot, item) => updateItems(snapshot, item.registryId, (items) => upsertById(items, item)),
     remove,
   },
   updateItem: {

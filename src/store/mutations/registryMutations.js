@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit';
-import { appendIfAbsent, mergeRegistry, removeRegistry, updateRegistry } from '../snapshot';
+import { appendIfAbsent, mergeRegistry, removeRegistry, updateRegistry, upsertRegistry } from '../snapshot';
 import { getCreateBody, getUpdateBody } from './requestBodies';
 
 const REGISTRY_DEFAULTS = {
@@ -52,7 +52,7 @@ export const REGISTRY_MUTATIONS = {
       registries: appendIfAbsent(snapshot.registries, buildRegistry(snapshot.user, mutation)),
     }),
     send: (api, mutation) => api.registries.createRegistry(getCreateBody(mutation)),
-    merge: mergeRegistry,
+    merge: upsertRegistry,
     remove,
   },
   updateRegistry: {
