@@ -1,23 +1,17 @@
 import { Router } from 'express';
-import { hashToken } from '../common/tokens.js';
 import { serializeGuestClaim } from './claimSerializer.js';
-import { cancelClaim, createClaim } from './guestClaimService.js';
-import { readGuestTokenHash, readOrGenerateGuestToken, writeGuestToken } from './guestToken.js';
+import { submitCancellation, submitClaim } from './guestClaimRequests.js';
 
 export function createGuestClaimRoutes(context) {
   const router = Router();
 
   router.post('/claims', async (request, response) => {
-    const guestToken = readOrGenerateGuestToken(request);
-    const guestTokenHash = hashToken(guestToken);
-    const claim = await createClaim(context, { ...request.body, guestTokenHash });
-    // A retry without the cookie must not overwrite the cookie that the first attempt set.
-    if (claim.guestTokenHash === guestTokenHash) writeGuestToken(context.config, response, guestToken);
+    const claim = await submitClaim(context, request, response, request.body);
     response.status(201).json(serializeGuestClaim(claim));
   });
 
   router.delete('/claims/:id', async (request, response) => {
-    await cancelClaim(context, { claimId: request.params.id, guestTokenHash: readGuestTokenHash(request) });
+    await submitCancellation(context, request, request.params.id);
     response.status(204).end();
   });
 

@@ -29,11 +29,11 @@ export function createClaim(context, { id = randomUUID(), slug, itemId, ...field
   });
 }
 
-export function cancelClaim(context, { claimId, guestTokenHash }) {
+export function cancelClaim(context, { claimId, guestTokenHashes }) {
   return runTransaction(context.database, async (transaction) => {
     const now = context.clock.now();
     const claim = await findClaim(transaction, claimId);
-    if (!guestTokenHash || claim?.guestTokenHash !== guestTokenHash) {
+    if (!guestTokenHashes.includes(claim?.guestTokenHash)) {
       throw new NotFoundError(`claim ${claimId} not found`);
     }
     if (claim.cancelledAt) return;

@@ -1,5 +1,47 @@
 import { Router } from 'express';
+import { GoneError } from '../common/errors.js';
+import { createInvalidLinkError } from '../registries/registryAccess.js';
+import { addAssetRoutes } from './assets.js';
+import { addClaimFormRoutes } from './claimFormRoutes.js';
+import { createErrorPageHandler } from './errorPage.js';
+import { addLinkPreviewRoutes } from './linkPreviewRoutes.js';
+import { addMyGiftsRoutes } from './myGiftsRoutes.js';
+import { createPublicRegistryLoader } from './publicRegistry.js';
+import { createRegistryLookup } from './registryLookup.js';
+import { addRegistryPageRoutes } from './registryPageRoutes.js';
+import { addSitePageRoutes } from './sitePageRoutes.js';
+import { createStreamHub } from './streamHub.js';
 
-export function createGuestRoutes() {
-  return Router();
+/** Everything that a browser loads. The routes share one router for its `slug` check and its error page. */
+export function createGuestRoutes(baseContext) {
+  const context = { ...baseContext, loadPublicRegistry: createPublicRegistryLoader(baseContext.database) };
+  const findRegistry = createRegistryLookup(context.database);
+  const streamHub = createStreamHub(context);
+  const router = Router();
+
+  router.param('slug', async (request, _response, next, slug) => {
+    request.registry = await findRegistry(slug);
+    if (!request.registry) throw createInvalidLinkError();
+    if (request.registry.status !== 'active')
+      throw new GoneError('registry is archived', { code: 'registry_closed' });
+    next();
+  });
+
+  addRegistryPageRoutes(router, context);
+  router
+    .route('/public/:slug/events')
+    .head((_request, response) => response.type('text/event-stream').end())
+    .get((request, response) => streamHub.openStream(request.registry, response));
+  addClaimFormRoutes(router, context);
+  addMyGiftsRoutes(router, context);
+  addLinkPreviewRoutes(router, context);
+  addSitePageRoutes(router, context);
+  addAssetRoutes(router);
+
+  // A link that was cut or extended when it was pasted.
+  router.get('/public{/*segments}', () => {
+    throw createInvalidLinkError();
+  });
+  router.use(createErrorPageHandler(context));
+  return router;
 }
