@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { JOB_TYPES, PERIODIC_TASKS } from './jobTypes.js';
 import { leaseDueJob, updateJob } from './jobRepository.js';
@@ -44,14 +45,14 @@ async function repeatUntilAborted(context, { run, intervalMs }, signal) {
 
 /** `stop` resolves once the jobs in progress have finished. */
 export function startJobRunner(context) {
-  const controller = new AbortController();
   const workers = Array.from({ length: WORKER_COUNT }, () => ({
     run: runDueJobs,
     intervalMs: POLL_INTERVAL_MS,
   }));
-  const loops = [...workers, ...PERIODIC_TASKS].map((task) =>
-    repeatUntilAborted(context, task, controller.signal),
-  );
+  const tasks = [...workers, ...PERIODIC_TASKS];
+  const controller = new AbortController();
+  setMaxListeners(tasks.length, controller.signal);
+  const loops = tasks.map((task) => repeatUntilAborted(context, task, controller.signal));
   return {
     async stop() {
       controller.abort();
