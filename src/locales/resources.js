@@ -1,0 +1,28 @@
+export const resources = {
+  en: {
+    account: require('./en/account.json'),
+    checklist: require('./en/checklist.json'),
+    common: require('./en/common.json'),
+    errors: require('./en/errors.json'),
+    gifts: require('./en/gifts.json'),
+    items: require('./en/items.json'),
+    paid: require('./en/paid.json'),
+    registries: require('./en/registries.json'),
+    share: require('./en/share.json'),
+    signIn: require('./en/signIn.json'),
+    sync: require('./en/sync.json'),
+  },
+  fr: {
+    account: require('./fr/account.json'),
+    checklist: require('./fr/checklist.json'),
+    common: require('./fr/common.json'),
+    errors: require('./fr/errors.json'),
+    gifts: require('./fr/gifts.json'),
+    items: require('./fr/items.json'),
+    paid: require('./fr/paid.json'),
+    registries: require('./fr/registries.json'),
+    share: require('./fr/share.json'),
+    signIn: require('./fr/signIn.json'),
+    sync: require('./fr/sync.json'),
+  },
+};
