@@ -1,4 +1,5 @@
 const createProject = (platform, roots) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots,
   testMatch: ['**/*.test.js'],

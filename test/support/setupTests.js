@@ -14,9 +14,16 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+// @react-navigation/stack reads the deprecated InteractionManager on import, which would warn in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // Screens wait for a real server.
 configure({ asyncUtilTimeout: 15_000 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+  // The server's responses arrive at any moment, so their updates cannot be wrapped in act(). Tests wait for
+  // what the user would see instead.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  return AsyncStorage.clear();
+});

@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const AccountScreen = () => <ScreenLayout />;
+
+export default AccountScreen;

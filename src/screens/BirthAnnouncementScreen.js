@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const BirthAnnouncementScreen = () => <ScreenLayout />;
+
+export default BirthAnnouncementScreen;

@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const ChecklistScreen = () => <ScreenLayout />;
+
+export default ChecklistScreen;

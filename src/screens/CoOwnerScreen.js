@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const CoOwnerScreen = () => <ScreenLayout />;
+
+export default CoOwnerScreen;

@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const DeleteAccountScreen = () => <ScreenLayout />;
+
+export default DeleteAccountScreen;

@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const GiftsScreen = () => <ScreenLayout />;
+
+export default GiftsScreen;

@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const ItemDetailScreen = () => <ScreenLayout />;
+
+export default ItemDetailScreen;

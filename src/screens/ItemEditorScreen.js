@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const ItemEditorScreen = () => <ScreenLayout />;
+
+export default ItemEditorScreen;

@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const NotificationSettingsScreen = () => <ScreenLayout />;
+
+export default NotificationSettingsScreen;

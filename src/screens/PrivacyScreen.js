@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const PrivacyScreen = () => <ScreenLayout />;
+
+export default PrivacyScreen;

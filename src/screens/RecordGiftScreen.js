@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const RecordGiftScreen = () => <ScreenLayout />;
+
+export default RecordGiftScreen;

@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const RegistriesScreen = () => <ScreenLayout />;
+
+export default RegistriesScreen;

@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const RegistryDetailScreen = () => <ScreenLayout />;
+
+export default RegistryDetailScreen;

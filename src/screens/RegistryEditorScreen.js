@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const RegistryEditorScreen = () => <ScreenLayout />;
+
+export default RegistryEditorScreen;

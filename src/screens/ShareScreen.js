@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const ShareScreen = () => <ScreenLayout />;
+
+export default ShareScreen;

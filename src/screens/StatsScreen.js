@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const StatsScreen = () => <ScreenLayout />;
+
+export default StatsScreen;

@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+const UpgradeScreen = () => <ScreenLayout />;
+
+export default UpgradeScreen;
