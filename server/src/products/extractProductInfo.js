@@ -37,7 +37,7 @@ export function extractProductInfo({ html, url }) {
   const hasMetadataPrice = metadataResults.some(({ prices }) => prices.length > 0);
   if (!hasMetadataPrice && isUnreadablePage(page)) return createEmptyProductInfo(url);
 
-  // Amazon's result replaces the visible text, since without a buy box that has only other products' prices.
+  // The visible text is no fallback on Amazon: a page without a buy box displays only other products' prices.
   const getDisplayedResult = once(() => readAmazon(page) ?? readVisibleText(page));
   const name = selectName(metadataResults, page) ?? selectName([getDisplayedResult()], page);
   const imageUrl =

@@ -29,9 +29,14 @@ const ERROR_PHRASES = [
   '(site )?(under |en |down for )?maintenance|une erreur est survenue',
 ];
 
+const INTERSTITIAL_PHRASES = [
+  'redirecting|redirection( en cours)?|loading|chargement( en cours)?|https?://\\S+',
+  '(sign|log) ?in|connexion|before you continue.*|avant de continuer.*',
+];
+
 // A phrase must fill a whole segment of the title: "Robot cuiseur" and "Just a Moment photo album" are products.
 const UNREADABLE_SEGMENT = new RegExp(
-  `^((sorry|oops|oups|désolé)[ ,.!]+)?(${[...ROBOT_CHECK_PHRASES, ...ERROR_PHRASES].join('|')})[ .!?…]*$`,
+  `^((sorry|oops|oups|désolé)[ ,.!]+)?(${[...ROBOT_CHECK_PHRASES, ...ERROR_PHRASES, ...INTERSTITIAL_PHRASES].join('|')})[ .!?…]*$`,
   'i',
 );
 
@@ -40,7 +45,7 @@ const isUnreadableTitle = (title) =>
   splitSegments(title).some((segment) => UNREADABLE_SEGMENT.test(segment));
 
 /**
- * Recognises a robot check or an error page that was served with status 200.
+ * Recognises a robot check, an error page or an interstitial page that was served with status 200.
  *
  * @param {import('./parsePage.js').Page} page
  */

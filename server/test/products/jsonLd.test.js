@@ -121,6 +121,25 @@ describe('offers', () => {
     expect(extractFromProduct(productGroup)).toMatchObject({ name: 'Oak cot', price: 8000 });
   });
 
+  it('finds the variants that name their group with isVariantOf', () => {
+    const group = { '@type': 'ProductGroup', '@id': '#group', name: 'Oak cot' };
+    const variants = productGroup.hasVariant.map((variant) => ({
+      ...variant,
+      isVariantOf: { '@id': '#group' },
+    }));
+
+    expect(extractFromHtml(`${renderJsonLd([group, ...variants])}<h1>Oak cot</h1>`)).toMatchObject({
+      name: 'Oak cot',
+      price: 8000,
+    });
+  });
+
+  it('does not let an empty sku select a variant', () => {
+    const hasVariant = [createVariant(1, 80), { ...createVariant(2, 95), sku: [''] }];
+
+    expect(extractFromProduct({ ...productGroup, hasVariant }).price).toBe(8000);
+  });
+
   it('prefers an offer that is in stock', () => {
     const offers = [createOffer(70, { availability: 'https://schema.org/OutOfStock' }), createOffer(80)];
 

@@ -15,7 +15,9 @@ describe('robot checks and error pages', () => {
     '<title>404 - Petit Nid</title>',
     '<title>Petit Nid</title><h1>Oups ! Cette page n’existe plus</h1><p class="price">5 €</p>',
     '<title>Page not found | Petit Nid</title><meta property="og:image" content="/banner.jpg">',
-    '<title>Petit Nid</title><div id="app"></div>',
+    '<title>Redirecting…</title>',
+    '<title>https://shop.example/p/7</title>',
+    '<title>Petit Nid - All for your baby</title><div id="app"></div>',
   ])('%j gives null fields', (html) => {
     expect(extractFromHtml(html)).toEqual(createEmptyProductInfo(PAGE_URL));
   });

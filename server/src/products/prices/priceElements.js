@@ -1,3 +1,4 @@
+import { getClassWords } from '../classWords.js';
 import { getTextLines } from '../textLines.js';
 import { normalizePriceText } from './parsePrice.js';
 
@@ -13,10 +14,6 @@ const OTHER_PRICE_CLASS = new RegExp(
 const REGULAR_PRICE_CLASS = /\b(regular|standard) price\b|\bprice (regular|standard)\b/;
 const SALE_PRICE_CLASS =
   /\b(sales?|special|current|now) price\b|\bprice (item )?(sales?|special|current|now)\b/;
-
-/** The words of an element's class and id, whatever their case convention: `oldPrice` gives `old price`. */
-export const getClassWords = ({ attribs }) =>
-  `${attribs.class ?? ''} ${attribs.id ?? ''}`.replace(/[^a-zA-Z]+|(?<=[a-z])(?=[A-Z])/g, ' ').toLowerCase();
 
 const hasSalePrice = (node) =>
   Boolean(node?.attribs && SALE_PRICE_CLASS.test(getClassWords(node))) ||

@@ -3,6 +3,9 @@ import { readMetadataPrice } from '../prices/readPrice.js';
 import { getNodes, getText, toList } from './schemaValues.js';
 
 const OTHER_PRICE_TYPE = /List|Strikethrough|MSRP|SRP|MinimumAdvertised|Invoice|Installment|Downpayment/i;
+const SAME_PATH_SCORE = 1;
+// For a shared query parameter or SKU, which names a variant more precisely than a path does.
+const IDENTIFIER_SCORE = 2;
 const UNAVAILABLE = /OutOfStock|SoldOut|Discontinued/i;
 
 /** False for a crossed-out price, an instalment, a members' price, a price per kilogram or a delivery charge. */
@@ -44,8 +47,9 @@ export function computeUrlScore(node, { url: pageUrl, baseUrl }) {
   const parameters = nodeUrl ? [...nodeUrl.searchParams] : [];
   const sharedParameters = parameters.filter(([key, value]) => pageUrl.searchParams.get(key) === value);
   const pageTokens = [...pageUrl.searchParams.values(), ...pageUrl.pathname.split(/[/.]/)];
-  const hasSku = Boolean(node.sku) && pageTokens.includes(String(node.sku));
-  return Number(nodeUrl?.pathname === pageUrl.pathname) + 2 * sharedParameters.length + 2 * Number(hasSku);
+  const hasSku = toList(node.sku).some((sku) => sku && pageTokens.includes(String(sku)));
+  const pathScore = nodeUrl?.pathname === pageUrl.pathname ? SAME_PATH_SCORE : 0;
+  return pathScore + IDENTIFIER_SCORE * (sharedParameters.length + Number(hasSku));
 }
 
 /** WooCommerce publishes the price before tax where the shop enters prices that way. */
@@ -56,8 +60,7 @@ const excludesTax = (offer) =>
 
 function describeOffer({ product, variant, offer }, page) {
   const price = readOfferPrice(offer, page);
-  // A product's own offers count as having the page's path.
-  const variantScore = variant === product ? 1 : computeUrlScore(variant, page);
+  const variantScore = variant === product ? SAME_PATH_SCORE : computeUrlScore(variant, page);
   return {
     variant,
     price: price && { ...price, excludesTax: excludesTax(offer) },
@@ -78,9 +81,13 @@ export function readOffers(product, page) {
     )
     .filter(({ price }) => price);
   const rankedOffers = orderBy(offers, ['urlScore', 'isAvailable', 'hasLocalCurrency'], ['desc']);
-  const bestOffers = rankedOffers.filter(({ urlScore }) => urlScore === rankedOffers[0].urlScore);
+  const [bestOffer] = rankedOffers;
+  const bestOffers = rankedOffers.filter(({ urlScore }) => urlScore === bestOffer.urlScore);
+  const isSelectedByUrl =
+    bestOffers.length < offers.length &&
+    (bestOffer.variant !== product || bestOffer.urlScore > SAME_PATH_SCORE);
   return {
-    prices: bestOffers.map(({ price }) => price),
-    selectedVariant: bestOffers.length < offers.length ? bestOffers[0].variant : undefined,
+    prices: (isSelectedByUrl ? bestOffers : rankedOffers).map(({ price }) => price),
+    selectedVariant: isSelectedByUrl ? bestOffer.variant : undefined,
   };
 }

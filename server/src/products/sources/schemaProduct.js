@@ -17,6 +17,9 @@ function collectProducts(node) {
   ];
 }
 
+const isVariantOf = (product, group) =>
+  getNodes(product.isVariantOf).some((node) => node['@id'] && getText(node['@id']) === getText(group['@id']));
+
 /** Returns the products that may be the page's own, best match first. */
 function rankProducts(products, page) {
   const pageNames = [page.getHeading()?.text ?? [], page.titles].flat();
@@ -31,14 +34,14 @@ function rankProducts(products, page) {
   if (!best) return [];
 
   const isOnlyProduct = uniq(candidates.map(({ name }) => name).filter(Boolean)).length <= 1;
-  const linksElsewhere = best.urlScore === 0 && Boolean(best.product.url) && pageNames.length > 0;
+  const linksElsewhere = best.urlScore === 0 && Boolean(getText(best.product.url)) && pageNames.length > 0;
   const isMainProduct =
     best.urlScore > 0 || best.similarity >= MIN_SIMILARITY || (isOnlyProduct && !linksElsewhere);
   if (!isMainProduct) return [];
 
   // Review widgets repeat the product in a node of their own, and some shops give each size a node.
   return candidates
-    .filter(({ name }) => isOnlyProduct || name === best.name)
+    .filter(({ product, name }) => isOnlyProduct || name === best.name || isVariantOf(product, best.product))
     .toSorted((first, second) => second.score - first.score)
     .map(({ product }) => product);
 }

@@ -1,7 +1,8 @@
-import { getClassWords } from '../prices/priceElements.js';
+import { getClassWords } from '../classWords.js';
 import { computeSimilarity } from '../text.js';
 
 const MIN_SIZE_PIXELS = 100;
+const MIN_ALT_SIMILARITY = 0.6;
 const GALLERY_CLASS =
   /\b(product|main|primary|hero) (image|img|photo|media|cover)|gallery|zoom|wp post image/;
 // Lazy-loading scripts keep the real URL in a data attribute, and a placeholder in `src`.
@@ -22,7 +23,7 @@ function getImageUrl({ attribs }) {
 }
 
 const isIcon = ({ attribs }) =>
-  [attribs.width, attribs.height].some((size) => Number(size) < MIN_SIZE_PIXELS);
+  [attribs.width, attribs.height].some((size) => size && Number(size) < MIN_SIZE_PIXELS);
 
 /**
  * Returns the images that are described by the product's name or lie in a gallery, best first.
@@ -36,7 +37,9 @@ export function findVisibleImageUrls({ $, getHeading, documentTitle }) {
     const isInGallery = elements.some(
       (element) => element?.attribs && GALLERY_CLASS.test(getClassWords(element)),
     );
-    return Number(computeSimilarity(image.attribs.alt ?? '', name) >= 0.6) * 2 + Number(isInGallery);
+    return (
+      Number(computeSimilarity(image.attribs.alt ?? '', name) >= MIN_ALT_SIMILARITY) * 2 + Number(isInGallery)
+    );
   };
   const imageUrls = $('img')
     .toArray()

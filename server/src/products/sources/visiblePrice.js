@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit';
-import { getClassWords, getPriceLines, isOtherPriceElement } from '../prices/priceElements.js';
+import { getClassWords } from '../classWords.js';
+import { getPriceLines, isOtherPriceElement } from '../prices/priceElements.js';
 import { readLinePrice } from '../prices/readLinePrice.js';
 import { getTextLines } from '../textLines.js';
 
@@ -10,6 +11,7 @@ const LINE_BEFORE_WEIGHT = 4;
 // A price that no class names as one counts as this many lines further away.
 const UNMARKED_PRICE_PENALTY = 15;
 const MAX_UNMARKED_DISTANCE = 30;
+
 const MIN_CARD_COUNT = 3;
 const MAX_SIBLING_COUNT = 20;
 const MAX_CARD_LINE_COUNT = 12;
