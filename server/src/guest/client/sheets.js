@@ -2,6 +2,9 @@ import { interceptClicks, moveFocus, runWhileBusy } from './dom.js';
 import { fetchPage, postForm } from './fetchPage.js';
 import { createFormDrafts } from './formDrafts.js';
 
+// On a fast connection, the second half of a double tap lands on the sheet that the first half opened.
+const isSecondTap = (event) => event.detail > 1;
+
 /** Shows the server's sheet pages (claim form, confirmation, "My gifts") in a dialog over the list. */
 export function enhanceSheets(registryPage, messages) {
   const dialog = document.querySelector('dialog');
@@ -67,7 +70,12 @@ export function enhanceSheets(registryPage, messages) {
   interceptClicks('[data-close]', () => dialog.close());
   // Not `click`, which a text selection that ends over the backdrop also fires.
   dialog.addEventListener('mousedown', (event) => {
-    if (event.target === dialog) dialog.close();
+    if (event.target === dialog && !isSecondTap(event)) dialog.close();
+  });
+  dialog.addEventListener('click', (event) => {
+    if (!isSecondTap(event) || !event.target.closest('a, button')) return;
+    event.preventDefault();
+    event.stopPropagation();
   });
   dialog.addEventListener('input', (event) => drafts.save(event.target.form));
   dialog.addEventListener('submit', (event) => {

@@ -154,6 +154,22 @@ textarea {
   resize: vertical;
 }
 
+.select {
+  position: relative;
+}
+
+.select select {
+  -webkit-appearance: none;
+  appearance: none;
+}
+
+.select .icon {
+  position: absolute;
+  top: calc(50% - 0.55em);
+  right: 14px;
+  pointer-events: none;
+}
+
 ::placeholder {
   color: var(--secondary-text);
   opacity: 1;

@@ -24,6 +24,10 @@
     font-size: 24pt;
   }
 
+  .overall-progress progress {
+    background: var(--divider);
+  }
+
   .qr-code {
     display: block;
     margin: 12px 0;

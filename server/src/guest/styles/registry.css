@@ -36,6 +36,7 @@
 .lead {
   line-height: 1.47;
   white-space: pre-line;
+  text-wrap: pretty;
 }
 
 .birth-photo {
