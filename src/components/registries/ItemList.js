@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { useAccountActions } from '../../hooks/useAccount';
+import { useContentStyle } from '../../hooks/useContentStyle';
+import { playDropHaptic } from '../../utils/haptics';
+import { moveItemId } from '../../utils/itemList';
+import EmptyItemList from './EmptyItemList';
+import ItemListHeader from './ItemListHeader';
+import ItemRow, { DRAG_DELAY_MS } from './ItemRow';
+
+// The pan must start after the row's long press, or it takes scrolling and swipe-back gestures.
+const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+
+const getItemKey = (item) => item.id;
+
+/** Returns `moveItem(itemId, targetId, message?)`. Its identity is stable, so that an edit renders only its own row. */
+function useItemMove({ id: registryId, items }) {
+  const { reorderItems } = useAccountActions();
+  const showSnackbar = useSnackbar();
+  const itemsRef = useRef(items);
+  useEffect(() => {
+    itemsRef.current = items;
+  }, [items]);
+
+  return useCallback(
+    (itemId, targetId, message) => {
+      reorderItems(registryId, moveItemId(itemsRef.current.map(getItemKey), itemId, targetId));
+      playDropHaptic();
+      if (message) showSnackbar(message);
+    },
+    [registryId, reorderItems, showSnackbar],
+  );
+}
+
+/** `filters` is the result of `useItemFilters`. */
+const ItemList = ({ registry, filters }) => {
+  const { id: registryId, items } = registry;
+  const { visibleItems, search } = filters;
+  const navigation = useNavigation();
+  const contentStyle = useContentStyle({ hasFab: true });
+  const moveItem = useItemMove(registry);
+  const listRef = useRef(null);
+  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [search]);
+
+  const handleOpen = useCallback(
+    (itemId) => navigation.navigate('ItemDetail', { registryId, itemId }),
+    [navigation, registryId],
+  );
+
+  const renderItem = ({ item, index }) => (
+    <ItemRow
+      item={item}
+      firstId={items[0].id}
+      previousId={visibleItems[index - 1]?.id}
+      nextId={visibleItems[index + 1]?.id}
+      onOpen={handleOpen}
+      onMove={moveItem}
+    />
+  );
+
+  return (
+    <ReorderableList
+      ref={listRef}
+      data={visibleItems}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      onReorder={({ from, to }) => moveItem(visibleItems[from].id, visibleItems[to].id)}
+      panGesture={panGesture}
+      ListHeaderComponent={<ItemListHeader registry={registry} filters={filters} />}
+      ListEmptyComponent={<EmptyItemList registry={registry} filters={filters} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentStyle}
+    />
+  );
+};
+
+export default ItemList;

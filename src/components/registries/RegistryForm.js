@@ -1,0 +1,116 @@
+import { mapValues, pickBy } from 'es-toolkit';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MAX_LENGTHS } from '../../api/generated/limits';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { createTextValidator } from '../../utils/validation';
+import AppButton from '../AppButton';
+import Card from '../Card';
+import DateField from '../DateField';
+import FormContent from '../FormContent';
+import FormField from '../FormField';
+import RowGroup from '../RowGroup';
+import SettingsRow from '../SettingsRow';
+
+const EMPTY_VALUES = {
+  title: '',
+  babyName: '',
+  dueDate: null,
+  welcome: '',
+  deliveryDetails: '',
+  paymentInstructions: '',
+};
+
+/** `registry` is absent for a new one. `onSave` receives the changed fields, once. */
+const RegistryForm = ({ registry, onSave }) => {
+  const { t } = useTranslation('registries');
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, dirtyFields },
+  } = useForm({
+    mode: 'onTouched',
+    defaultValues: mapValues(EMPTY_VALUES, (emptyValue, name) => registry?.[name] ?? emptyValue),
+  });
+  const allowLeaving = useDiscardGuard(isDirty);
+  const isSaved = useRef(false);
+  const [hasGiftFields, setHasGiftFields] = useState(
+    Boolean(registry?.deliveryDetails ?? registry?.paymentInstructions),
+  );
+
+  const handleSave = () =>
+    handleSubmit((values) => {
+      if (isSaved.current) return;
+      isSaved.current = true;
+      allowLeaving();
+      onSave(pickBy(values, (_, name) => dirtyFields[name]));
+    })();
+
+  const getOptionalLabel = (name) => t('editor.optionalLabel', { label: t(`editor.${name}.label`) });
+  const renderLongTextField = (name) => (
+    <FormField
+      multiline
+      control={control}
+      name={name}
+      label={getOptionalLabel(name)}
+      placeholder={t(`editor.${name}.placeholder`)}
+      hint={t(`editor.${name}.hint`)}
+      validate={createTextValidator(t, { maxLength: MAX_LENGTHS.LongText })}
+    />
+  );
+
+  return (
+    <FormContent
+      footer={<AppButton label={registry ? t('common:save') : t('editor.create')} onPress={handleSave} />}
+    >
+      <Card>
+        <FormField
+          control={control}
+          name="title"
+          label={t('editor.title.label')}
+          placeholder={t('editor.title.placeholder')}
+          hint={registry ? undefined : t('editor.title.hint')}
+          autoFocus={!registry}
+          enterKeyHint="done"
+          onSubmitEditing={handleSave}
+          validate={createTextValidator(t, {
+            maxLength: MAX_LENGTHS.Title,
+            requiredMessage: t('editor.title.required'),
+          })}
+        />
+      </Card>
+      <Card>
+        <FormField
+          control={control}
+          name="babyName"
+          label={getOptionalLabel('babyName')}
+          hint={registry?.showBabyName ? t('editor.babyName.visibleHint') : t('editor.babyName.hiddenHint')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
+          validate={createTextValidator(t, { maxLength: MAX_LENGTHS.OptionalName })}
+        />
+        <DateField control={control} name="dueDate" label={getOptionalLabel('dueDate')} />
+        {renderLongTextField('welcome')}
+      </Card>
+      {hasGiftFields ? (
+        <Card>
+          {renderLongTextField('deliveryDetails')}
+          {renderLongTextField('paymentInstructions')}
+        </Card>
+      ) : (
+        <RowGroup>
+          <SettingsRow
+            icon="truck-outline"
+            title={t('editor.giftSection.title')}
+            description={t('editor.giftSection.description')}
+            onPress={() => setHasGiftFields(true)}
+          />
+        </RowGroup>
+      )}
+    </FormContent>
+  );
+};
+
+export default RegistryForm;
