@@ -11,6 +11,7 @@ import { FONT_ASSETS } from './src/constants/fontAssets';
 import { paperTheme } from './src/constants/theme';
 import { ConfirmationProvider } from './src/context/ConfirmationContext';
 import LanguageProvider from './src/context/LanguageProvider';
+import { PendingShareProvider } from './src/context/PendingShareContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import SessionProvider from './src/context/SessionProvider';
 import { SnackbarProvider } from './src/context/SnackbarContext';
@@ -36,7 +37,9 @@ const App = ({ apiUrl, services, children }) => {
                   <ErrorBoundary>
                     <SnackbarProvider>
                       <ConfirmationProvider>
-                        <RootNavigator />
+                        <PendingShareProvider>
+                          <RootNavigator />
+                        </PendingShareProvider>
                         {children}
                       </ConfirmationProvider>
                     </SnackbarProvider>

@@ -5,6 +5,7 @@ import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadow, sizes, spacing, typography } from '../constants/theme';
 import { useDeviceTimeZone } from '../hooks/useDeviceTimeZone';
+import { useEntitlementSync } from '../hooks/useEntitlementSync';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { useSharedProduct } from '../hooks/useSharedProduct';
 import ChecklistScreen from '../screens/ChecklistScreen';
@@ -30,8 +31,9 @@ const TabNavigator = () => {
   const insets = useSafeAreaInsets();
   // These live here because the tabs stay mounted, with access to navigation, for as long as the user is signed in.
   useDeviceTimeZone();
+  useEntitlementSync();
   usePushNotifications();
-  useSharedProduct();
+  const registryChoiceDialog = useSharedProduct();
 
   const getScreenOptions = ({ route }) => ({
     headerShown: false,
@@ -48,11 +50,14 @@ const TabNavigator = () => {
   });
 
   return (
-    <Tab.Navigator screenOptions={getScreenOptions} backBehavior="history">
-      <Tab.Screen name="RegistriesTab" component={RegistriesNavigator} />
-      <Tab.Screen name="ChecklistTab" component={ChecklistScreen} />
-      <Tab.Screen name="AccountTab" component={AccountNavigator} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator screenOptions={getScreenOptions} backBehavior="history">
+        <Tab.Screen name="RegistriesTab" component={RegistriesNavigator} />
+        <Tab.Screen name="ChecklistTab" component={ChecklistScreen} />
+        <Tab.Screen name="AccountTab" component={AccountNavigator} />
+      </Tab.Navigator>
+      {registryChoiceDialog}
+    </>
   );
 };
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import axios from 'axios';
 import { createRef, use, useImperativeHandle } from 'react';
 import App from '../../App';
@@ -36,9 +36,9 @@ export async function renderApp({ owner, services: serviceOverrides, settings: s
   };
 }
 
-/** Waits for the control, then presses it. */
+/** Waits for the control, then presses it. Unlike `fireEvent`, this does not wait for an async handler. */
 export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  userEvent.press(await screen.findByRole(role, { name }));
 
 /** Waits for the field, then replaces its text. */
 export const typeText = async (label, text) =>
