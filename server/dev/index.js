@@ -37,4 +37,6 @@ await runCommand(async () => {
   // Waiting for `ready` keeps an early signal from leaving an account half seeded.
   stopOnSignal(() => ready.then(stop));
   await ready;
+  // Tells `npm run dev` that Expo can start. An open channel would keep this process alive.
+  process.send?.({ port }, () => process.disconnect());
 });
