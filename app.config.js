@@ -17,6 +17,7 @@ module.exports = {
   ios: { bundleIdentifier: 'app.nidelle', config: { usesNonExemptEncryption: false } },
   android: {
     package: 'app.nidelle',
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: resolveAsset('adaptive-icon.png'),
       backgroundImage: resolveAsset('adaptive-icon-background.png'),
