@@ -1,5 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import MissingScreen from '../components/MissingScreen';
+import ScreenHeader from '../components/ScreenHeader';
 import ScreenLayout from '../components/ScreenLayout';
+import BirthForm from '../components/share/BirthForm';
+import { useRegistry } from '../hooks/useAccount';
 
-const BirthAnnouncementScreen = () => <ScreenLayout />;
+const BirthAnnouncementScreen = ({ route }) => {
+  const { t } = useTranslation('share');
+  const registry = useRegistry(route.params.registryId);
+  if (!registry) return <MissingScreen />;
+
+  return (
+    <ScreenLayout header={<ScreenHeader isModal title={t('birth.title')} />}>
+      <BirthForm registry={registry} />
+    </ScreenLayout>
+  );
+};
 
 export default BirthAnnouncementScreen;

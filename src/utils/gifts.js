@@ -28,3 +28,12 @@ export function groupGiftsByGuest(registry) {
     gifts,
   }));
 }
+
+/** The names of the other guests who gave from `guest`'s browser. The server resets their claims together. */
+export function listSameBrowserNames(guests, guest) {
+  const { guestId } = guest.gifts[0].claim;
+  if (!guestId) return [];
+  return guests
+    .filter((other) => other !== guest && other.gifts[0].claim.guestId === guestId)
+    .map((other) => other.giverName);
+}

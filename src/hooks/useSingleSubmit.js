@@ -1,0 +1,19 @@
+import { useRef } from 'react';
+
+/**
+ * Returns the submit handler of a form that closes once saved, so that a double tap calls `save` once.
+ * The form can be submitted again if it was invalid, or if `save` returned false.
+ */
+export function useSingleSubmit(form, save) {
+  const isLocked = useRef(false);
+
+  return async function submitForm() {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    let isSaved = false;
+    await form.handleSubmit(async (values) => {
+      isSaved = (await save(values)) !== false;
+    })();
+    isLocked.current = isSaved;
+  };
+}
