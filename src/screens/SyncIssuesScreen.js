@@ -40,17 +40,19 @@ const SyncIssuesScreen = ({ navigation }) => {
     showSnackbar(t('discard.done', { count: selectedFailures.length }));
   };
 
-  const handleDiscard = (failure) =>
+  const handleDiscard = (failure) => {
     discardAfterConfirmation([failure], {
       title: t(isPhotoFailure(failure) ? 'discard.photoTitle' : 'discard.title'),
       message: `${getChangeTitle(t, failure)}\n\n${getDiscardMessage(t, failure)}`,
     });
+  };
 
-  const handleDiscardAll = () =>
+  const handleDiscardAll = () => {
     discardAfterConfirmation(failures, {
       title: t('discard.allTitle', { total: failures.length }),
       message: t('discard.allMessage'),
     });
+  };
 
   const handleRetry = async (failure) => showSnackbar(t(`retry.${await retryMutation(failure.id)}`));
 

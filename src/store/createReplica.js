@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createSerialTask } from './createSerialTask';
 import { projectSnapshot, removeHiddenClaims } from './projection';
+import { isUserChange } from './queue';
 import { reuseUnchanged } from './snapshot';
 
 /** @typedef {ReturnType<typeof createReplica>} Replica */
@@ -15,7 +16,10 @@ export function createReplica({ initialData, accountStorage, services: { fileSto
   let revision = 0;
   let isClosed = false;
 
-  const getQueueState = () => ({ pendingCount: queue.pending.length, failedMutations: queue.failed });
+  const getQueueState = () => ({
+    pendingCount: queue.pending.filter(isUserChange).length,
+    failedMutations: queue.failed,
+  });
 
   const store = createStore(() => ({
     ...projectSnapshot(snapshot, queue, fileStore),

@@ -68,8 +68,9 @@ export function createSyncEngine({ api, replica, services }) {
   }
 
   function handleNetworkChange(isConnected) {
-    if (!isConnected) handleReachability(false);
-    else if (!isOnline()) synchronizeNow();
+    const hasReconnected = isConnected && !isOnline();
+    handleReachability(isConnected);
+    if (hasReconnected) synchronizeNow();
   }
 
   /** Returns a function that stops the subscriptions and the retry timer. */

@@ -6,6 +6,7 @@ import { createReplica } from './createReplica';
 import { createSyncEngine } from './createSyncEngine';
 import { getPhotoFileName } from './mutations/photoMutations';
 import { discardFailure, getUnusedPhotoIds, retryFailure } from './queue';
+import { findById } from './snapshot';
 import { createAccountStorage } from './storage/createAccountStorage';
 
 function deletePhotoFiles({ fileStore }, photoIds) {
@@ -41,6 +42,15 @@ export async function openAccount({ apiUrl, token, user, services, storage, cloc
   });
   const syncEngine = createSyncEngine({ api, replica, services });
 
+  /** @returns {Promise<'saved' | 'failed' | 'pending'>} */
+  async function retryMutation(id) {
+    replica.commit({ updateQueue: (queue) => retryFailure(queue, id) });
+    await syncEngine.flushQueue();
+    const { pending, failed } = replica.getQueue();
+    if (findById(failed, id)) return 'failed';
+    return findById(pending, id) ? 'pending' : 'saved';
+  }
+
   deleteUnusedPhotos(replica, services);
   const stopSyncEngine = syncEngine.start();
 
@@ -53,7 +63,7 @@ export async function openAccount({ apiUrl, token, user, services, storage, cloc
       refresh: syncEngine.refresh,
       refreshRegistry: syncEngine.refreshRegistry,
       flushQueue: syncEngine.flushQueue,
-      retryMutation: (id) => syncEngine.changeQueue((queue) => retryFailure(queue, id)),
+      retryMutation,
       discardMutation: (id) => syncEngine.changeQueue((queue) => discardFailure(queue, id)),
     },
 

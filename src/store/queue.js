@@ -1,5 +1,5 @@
 // Immutable updates of the mutation queue.
-import { isEmptyObject, omit, partition } from 'es-toolkit';
+import { isEmptyObject, isEqual, omit, partition } from 'es-toolkit';
 import { getDefinition } from './mutations/mutationDefinitions';
 import { PHOTO_ID_FIELDS } from './mutations/photoMutations';
 import { findById, removeById } from './snapshot';
@@ -26,6 +26,9 @@ function getReferencedIds({ targetId, registryId, itemId, fields }) {
 }
 
 const hasOperation = (mutation, operation) => getDefinition(mutation).operation === operation;
+
+/** The app reports the time zone by itself, so that mutation is neither counted as a change nor listed as failed. */
+export const isUserChange = ({ fields }) => !isEqual(Object.keys(fields), ['timeZone']);
 
 /** Splits the other pending mutations into those that need what `mutation` creates, even indirectly, and the rest. */
 function splitDependants(queue, mutation) {
@@ -57,7 +60,8 @@ export function removeWithDependants(queue, mutation) {
 
 /** Moves `mutation` and its dependants to the failed list, unless the user has since deleted its target. */
 export function failMutation(queue, mutation, error) {
-  if (!findById(queue.pending, mutation.id)) return queue;
+  if (!findById(queue.pending, mutation.id) || !isUserChange(mutation))
+    return removeMutation(queue, mutation);
   const [dependants, pending] = splitDependants(queue, mutation);
   const deletion = dependants.find(
     (other) => other.targetId === mutation.targetId && hasOperation(other, 'delete'),

@@ -168,6 +168,16 @@ describe('the queue', () => {
     });
   });
 
+  it('sends the device’s time zone without counting it as a change', async () => {
+    const { device, owner } = await startWithRegistry();
+
+    device.actions.updateAccount({ timeZone: 'Europe/Paris' });
+
+    expect(device.state.pendingCount).toBe(0);
+    await device.actions.flushQueue();
+    expect((await owner.send('GET', '/account')).timeZone).toBe('Europe/Paris');
+  });
+
   it('collapses consecutive reorders into the last', async () => {
     const { device, registry, bath, cot, fetchItems } = await startWithRegistry();
     device.goOffline();
