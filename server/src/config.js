@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { cleanEnv, makeValidator, num, port, str } from 'envalid';
+import { cleanEnv, makeValidator, str } from 'envalid';
 import { StartupError } from './common/errors.js';
 
 const MIN_SECRET_KEY_LENGTH = 32;
@@ -12,6 +12,18 @@ const createUrlValidator = (...protocols) =>
     return value.replace(/\/$/, '');
   });
 
+const createIntegerValidator = (minimum, maximum) =>
+  makeValidator((value) => {
+    const number = Number(value);
+    if (!/^\d+$/.test(value) || number < minimum || number > maximum) {
+      throw new Error(`must be an integer from ${minimum} to ${maximum}`);
+    }
+    return number;
+  });
+
+const port = createIntegerValidator(0, 65_535);
+const hopCount = createIntegerValidator(0, 10);
+const milliseconds = createIntegerValidator(100, 600_000);
 const mysqlUrl = createUrlValidator('mysql:');
 const smtpUrl = createUrlValidator('smtp:', 'smtps:');
 const httpUrl = createUrlValidator('http:', 'https:');
@@ -19,6 +31,10 @@ const secretKey = makeValidator((value) => {
   if (value.length < MIN_SECRET_KEY_LENGTH) {
     throw new Error(`must have at least ${MIN_SECRET_KEY_LENGTH} characters`);
   }
+  return value;
+});
+const mailbox = makeValidator((value) => {
+  if (!value.includes('@')) throw new Error('must contain an e-mail address');
   return value;
 });
 
@@ -47,12 +63,14 @@ export function readConfig(environment) {
   const variables = validateEnvironment(environment, {
     DATABASE_URL: mysqlUrl(),
     SMTP_URL: smtpUrl(),
-    MAIL_FROM: str(),
+    MAIL_FROM: mailbox(),
     PUBLIC_URL: httpUrl(),
     SECRET_KEY: secretKey(),
     HOST: str({ default: '0.0.0.0' }),
     PORT: port({ default: 3000 }),
-    TRUST_PROXY: num({ default: 0 }),
+    TRUST_PROXY: hopCount({ default: 0 }),
+    DATABASE_TIMEOUT_MS: milliseconds({ default: 10_000 }),
+    SHUTDOWN_TIMEOUT_MS: milliseconds({ default: 10_000 }),
     PUSH_GATEWAY_URL: httpUrl({ default: undefined }),
     LOG_LEVEL: str({ default: 'info', choices: ['silent', 'error', 'warn', 'info', 'debug'] }),
   });
@@ -65,6 +83,8 @@ export function readConfig(environment) {
     host: variables.HOST,
     port: variables.PORT,
     trustedProxyCount: variables.TRUST_PROXY,
+    databaseTimeoutMs: variables.DATABASE_TIMEOUT_MS,
+    shutdownTimeoutMs: variables.SHUTDOWN_TIMEOUT_MS,
     pushGatewayUrl: variables.PUSH_GATEWAY_URL,
     logLevel: variables.LOG_LEVEL,
   };

@@ -24,7 +24,7 @@ export function createContext(
     pushSender = config.pushGatewayUrl ? createGatewayPushSender(config.pushGatewayUrl) : null,
   } = {},
 ) {
-  const database = createDatabase(config.databaseUrl);
+  const database = createDatabase(config.databaseUrl, { timeoutMs: config.databaseTimeoutMs });
   const outboundClient = createOutboundClient({ addressPolicy });
   const extractionPool = createExtractionPool();
   return {

@@ -6,6 +6,10 @@ import { startServer } from './startServer.js';
 await runCommand(async () => {
   const context = createContext(readConfig(process.env));
   const server = await startServer(context);
+  stopOnSignal(async () => {
+    context.logger.info('server stopping');
+    await server.stop();
+    context.logger.info('server stopped');
+  });
   context.logger.info({ port: server.port }, 'server listening');
-  stopOnSignal(server.stop);
 });

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { StartupError } from './common/errors.js';
 import { explainDatabaseError } from './database/databaseErrors.js';
 import { createApp } from './http/createApp.js';
+import { closeHttpServer, createHttpServer } from './http/httpServer.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 
 async function assertDatabaseMigrated({ database, config }) {
@@ -18,7 +18,9 @@ export async function listen(httpServer, { host, port }) {
   try {
     await once(httpServer.listen(port, host), 'listening');
   } catch (error) {
-    if (error.code !== 'EADDRINUSE') throw error;
+    if (error.code !== 'EADDRINUSE') {
+      throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}). Correct HOST or PORT.`);
+    }
     throw new StartupError(
       `Port ${port} is in use. Stop the program that holds it, or set PORT in server/.env.`,
     );
@@ -28,14 +30,14 @@ export async function listen(httpServer, { host, port }) {
 /** Serves `app` and runs jobs until `stop` is called, which also closes `context`. Port 0 picks a free port. */
 export async function startServer(context, app = createApp(context)) {
   await assertDatabaseMigrated(context);
-  const httpServer = createServer(app);
+  const httpServer = createHttpServer(app);
   await listen(httpServer, context.config);
   const jobRunner = startJobRunner(context);
 
   return {
     port: httpServer.address().port,
     async stop() {
-      const closed = once(httpServer.close(), 'close');
+      const closed = closeHttpServer(httpServer, context.config.shutdownTimeoutMs);
       context.events.emit('shutdown');
       await Promise.all([closed, jobRunner.stop()]);
       await context.close();

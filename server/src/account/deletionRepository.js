@@ -10,13 +10,5 @@ export async function listOwnedRegistryIds(database, userId) {
 /** Push tokens cascade with their sessions. */
 export const deleteUserSessions = (transaction, userId) => transaction('sessions').where({ userId }).delete();
 
-/** Job rows have no foreign key. Reading the ids first keeps the table scan free of locks. */
-export async function deleteUserJobs(transaction, userId) {
-  const jobIds = await transaction('jobs')
-    .whereRaw("JSON_UNQUOTE(JSON_EXTRACT(payload, '$.userId')) = ?", [userId])
-    .pluck('id');
-  await transaction('jobs').whereIn('id', jobIds).delete();
-}
-
 /** Foreign keys cascade to the user's checklist, purchases and created registries, with all their content. */
 export const deleteUser = (transaction, id) => transaction('users').where({ id }).delete();

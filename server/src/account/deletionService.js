@@ -3,19 +3,16 @@ import { Duration } from 'luxon';
 import { deleteSignInRequest } from '../auth/authRepository.js';
 import { runTransaction } from '../database/runTransaction.js';
 import { deleteInvitations } from '../invitations/invitationRepository.js';
-import { enqueueJob } from '../jobs/jobRepository.js';
+import { deleteJob, enqueueJob } from '../jobs/jobRepository.js';
 import { publishRegistryChange } from '../registries/registryAccess.js';
 import { deleteOwner, listOwners, lockRegistry, updateRegistry } from '../registries/registryRepository.js';
-import {
-  deleteUser,
-  deleteUserJobs,
-  deleteUserSessions,
-  listOwnedRegistryIds,
-} from './deletionRepository.js';
+import { deleteUser, deleteUserSessions, listOwnedRegistryIds } from './deletionRepository.js';
 import { lockUser, updateUser } from './userRepository.js';
 import { lockActiveUser } from './userService.js';
 
 const PURGE_DELAY_MS = Duration.fromObject({ hours: 24 }).toMillis();
+
+const getPurgeJobKey = (userId) => `purgeAccount:${userId}`;
 
 /** Passing a registry on writes a foreign key to its other owner, so that user's lock comes first too. */
 async function lockUserAndCoOwners(transaction, userId) {
@@ -60,6 +57,7 @@ export function deleteAccount(context, userId) {
     await enqueueJob(transaction, {
       type: 'purgeAccount',
       payload: { userId },
+      deduplicationKey: getPurgeJobKey(userId),
       runAt: new Date(now.getTime() + PURGE_DELAY_MS),
     });
   });
@@ -72,6 +70,7 @@ export function purgeAccount({ database }, { userId }) {
     await deleteUser(transaction, userId);
     // The address can have received an invitation or a sign-in code since the account was blocked.
     await deleteAddressRows(transaction, user.email);
-    await deleteUserJobs(transaction, userId);
+    // This job's row is the last one that holds the user's id.
+    await deleteJob(transaction, getPurgeJobKey(userId));
   });
 }

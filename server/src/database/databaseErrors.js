@@ -20,17 +20,24 @@ const LOGIN_ERROR_CODES = new Set([
   'ER_HOST_NOT_PRIVILEGED',
 ]);
 
-export const isConnectionError = (error) =>
-  CONNECTION_ERROR_CODES.has(error.code) || error.name === 'KnexTimeoutError';
+// The statement was valid, and can succeed later.
+const TRANSIENT_ERROR_CODES = new Set([
+  'ER_LOCK_DEADLOCK',
+  'ER_LOCK_WAIT_TIMEOUT',
+  'ER_OPTION_PREVENTS_STATEMENT',
+  'ER_QUERY_INTERRUPTED',
+]);
+
+// mysql2 sets `fatal`, and no code, on a statement sent after the connection was lost, such as a ROLLBACK.
+const isConnectionError = (error) =>
+  CONNECTION_ERROR_CODES.has(error.code) || error.fatal === true || error.name === 'KnexTimeoutError';
+
+export const isDatabaseUnavailable = (error) =>
+  isConnectionError(error) || TRANSIENT_ERROR_CODES.has(error.code);
 
 /** Returns a StartupError that tells the operator what to do, or `error` itself if its cause is unknown. */
 export function explainDatabaseError(error, databaseUrl) {
   const { host, username, pathname } = new URL(databaseUrl);
-  if (isConnectionError(error)) {
-    return new StartupError(
-      `No MySQL server answers at ${host}. Start it, or set DATABASE_URL in server/.env.`,
-    );
-  }
   if (LOGIN_ERROR_CODES.has(error.code)) {
     return new StartupError(
       `MySQL at ${host} refused user "${username}". Create a user as the README shows, and set DATABASE_URL in server/.env.`,
@@ -39,6 +46,12 @@ export function explainDatabaseError(error, databaseUrl) {
   if (error.code === 'ER_BAD_DB_ERROR') {
     return new StartupError(
       `Database "${pathname.slice(1)}" does not exist at ${host}. Create it, or correct DATABASE_URL.`,
+    );
+  }
+  if (error.code === 'ER_NO_DB_ERROR') return new StartupError('DATABASE_URL must end with a database name.');
+  if (isConnectionError(error)) {
+    return new StartupError(
+      `No MySQL server answers at ${host}. Start it, or set DATABASE_URL in server/.env.`,
     );
   }
   return error;

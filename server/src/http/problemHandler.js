@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import { HttpError, ServiceUnavailableError } from '../common/errors.js';
-import { isConnectionError } from '../database/databaseErrors.js';
+import { isDatabaseUnavailable } from '../database/databaseErrors.js';
 
 // For errors that Express, body-parser and the OpenAPI validator raise.
 const CODE_BY_STATUS = {
@@ -19,8 +19,9 @@ function describeRequestError(error) {
 /** Classifies any thrown value. The message of an unexpected error never reaches the client. */
 export function toHttpError(error) {
   if (error instanceof HttpError) return error;
-  if (isConnectionError(error))
-    return new ServiceUnavailableError('database is unreachable', { cause: error });
+  if (isDatabaseUnavailable(error)) {
+    return new ServiceUnavailableError('database is unavailable', { cause: error });
+  }
   if (error.status >= 400 && error.status < 500) {
     return new HttpError(error.status, describeRequestError(error), {
       code: CODE_BY_STATUS[error.status] ?? 'invalid_request',

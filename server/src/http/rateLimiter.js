@@ -4,6 +4,7 @@ import { memoize } from 'es-toolkit';
 import { TooManyRequestsError } from '../common/errors.js';
 import { computeHmac } from '../common/tokens.js';
 import { getDatabaseName } from '../database/createDatabase.js';
+import { retryOnDeadlock } from '../database/runTransaction.js';
 
 /** @typedef {{ name: string, maxCount: number, windowSeconds: number }} RateLimit */
 
@@ -39,8 +40,10 @@ export function createRateLimiter({ database, config }) {
      * @param {string} subject
      */
     async consume(limit, subject) {
+      const key = computeHmac(config.secretKey, 'rateLimit', subject);
       try {
-        await getCounter(limit).consume(computeHmac(config.secretKey, 'rateLimit', subject));
+        // Renewing an expired row can deadlock with the cleanup that deletes it.
+        await retryOnDeadlock(() => getCounter(limit).consume(key));
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         throw new TooManyRequestsError(

@@ -1,6 +1,7 @@
+import { promisify } from 'node:util';
 import { raw, Router } from 'express';
 import { LIMITS, SCHEMAS } from '../common/apiSpec.js';
-import { NotFoundError } from '../common/errors.js';
+import { NotFoundError, ServiceUnavailableError } from '../common/errors.js';
 import { getOwnership } from '../registries/registryRoutes.js';
 import { findImageVariant } from './imageRepository.js';
 import { IMAGE_SIZES } from './imageVariants.js';
@@ -8,6 +9,11 @@ import { serializePhoto } from './photoSerializer.js';
 import { authorizeUpload, storePhoto } from './photoService.js';
 
 const ID_PATTERN = new RegExp(SCHEMAS.Id.pattern);
+
+// Each upload holds up to 10 MB from its first byte to the end of its decode.
+export const MAX_CONCURRENT_UPLOADS = 16;
+
+const readBody = promisify(raw({ limit: LIMITS.maxPhotoBytes }));
 
 const IMAGE_HEADERS = {
   // A shared cache would keep serving a photo after its registry is deleted.
@@ -28,17 +34,23 @@ export function createImageDownloadRoutes({ database }) {
 }
 
 export function createPhotoUploadRoutes(context) {
-  return Router().put(
-    '/registries/:id/photos/:photoId',
-    async (request, _response, next) => {
+  let uploadCount = 0;
+
+  return Router().put('/registries/:id/photos/:photoId', async (request, response) => {
+    if (uploadCount >= MAX_CONCURRENT_UPLOADS) {
+      throw new ServiceUnavailableError(`process is handling ${MAX_CONCURRENT_UPLOADS} uploads`, {
+        retryAfterSeconds: 5,
+      });
+    }
+    const { photoId } = request.params;
+    uploadCount += 1;
+    try {
       await authorizeUpload(context, getOwnership(request));
-      next();
-    },
-    raw({ limit: LIMITS.maxPhotoBytes }),
-    async (request, response) => {
-      const { photoId } = request.params;
+      await readBody(request, response);
       await storePhoto(context, { ...getOwnership(request), photoId, bytes: request.body });
-      response.json(serializePhoto(context.config.publicUrl, photoId));
-    },
-  );
+    } finally {
+      uploadCount -= 1;
+    }
+    response.json(serializePhoto(context.config.publicUrl, photoId));
+  });
 }

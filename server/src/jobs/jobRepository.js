@@ -30,4 +30,7 @@ export function leaseDueJob(database, { now, leaseEnd }) {
   });
 }
 
+export const deleteJob = (transaction, deduplicationKey) =>
+  transaction('jobs').where({ deduplicationKey }).delete();
+
 export const updateJob = (database, id, fields) => database('jobs').where({ id }).update(fields);
