@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-/** The state of a dialog that is awaited: `openDialog()` resolves to the value passed to `closeDialog`. */
+/** The state of a dialog that is awaited: `openDialog(options)` resolves to the value passed to `closeDialog`. */
 export function useDialogRequest() {
   const [request, setRequest] = useState(null);
 
-  const openDialog = () => {
+  const openDialog = (options) => {
     Keyboard.dismiss();
-    return new Promise((resolve) => setRequest({ resolve }));
+    return new Promise((resolve) => setRequest({ options, resolve }));
   };
 
   const closeDialog = (result) => {
@@ -15,5 +15,5 @@ export function useDialogRequest() {
     request.resolve(result);
   };
 
-  return { isOpen: request !== null, openDialog, closeDialog };
+  return { isOpen: request !== null, options: request?.options, openDialog, closeDialog };
 }

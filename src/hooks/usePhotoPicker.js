@@ -9,12 +9,15 @@ import { useDialogRequest } from './useDialogRequest';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'] };
 
-/** `pickPhoto()` resolves to the local URI of a JPEG, or null. Render `photoSourceDialog` in the screen. */
+/**
+ * `pickPhoto()` resolves to the local URI of a JPEG, or null. `pickPhoto({ onRemove })` also offers to remove the
+ * current photo. Render `photoSourceDialog` in the screen.
+ */
 export function usePhotoPicker() {
   const { t } = useTranslation('items');
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
-  const { isOpen, openDialog, closeDialog } = useDialogRequest();
+  const { isOpen, options, openDialog, closeDialog } = useDialogRequest();
 
   const launchCamera = async () => {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -28,9 +31,10 @@ export function usePhotoPicker() {
     return { canceled: true };
   };
 
-  const pickPhoto = async () => {
-    const source = await openDialog();
-    if (!source) return null;
+  const pickPhoto = async ({ onRemove } = {}) => {
+    const source = await openDialog({ isRemovable: Boolean(onRemove) });
+    if (source === 'remove') onRemove();
+    if (source === 'remove' || !source) return null;
     try {
       // The system's photo picker needs no permission.
       const { canceled, assets } = await (source === 'camera'
@@ -43,5 +47,5 @@ export function usePhotoPicker() {
     }
   };
 
-  return { pickPhoto, photoSourceDialog: isOpen && <PhotoSourceDialog onClose={closeDialog} /> };
+  return { pickPhoto, photoSourceDialog: isOpen && <PhotoSourceDialog {...options} onClose={closeDialog} /> };
 }

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
+import { useConfirmation } from '../../context/ConfirmationContext';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { useAccountActions } from '../../hooks/useAccount';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import AppButton from '../AppButton';
+import AppText from '../AppText';
+import Avatar from '../Avatar';
+import IconTile from '../IconTile';
+
+const ClaimRow = ({ item, claim }) => {
+  const { t } = useTranslation('items');
+  const { formatDate, formatMoney } = useFormatters();
+  const { resetClaim } = useAccountActions();
+  const requestConfirmation = useConfirmation();
+  const showSnackbar = useSnackbar();
+  // An "already owned" record has no giver.
+  const { giverName } = claim;
+  const resetLabel = giverName ? t('claims.resetGift', { name: giverName }) : t('claims.resetOwned');
+  const share = claim.amount
+    ? formatMoney(claim.amount, item.currency, { isCompact: true })
+    : t('common:item.quantity', { count: claim.quantity });
+
+  const reset = useOnlineAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t(giverName ? 'claims.resetGiftTitle' : 'claims.resetOwnedTitle', { name: giverName }),
+      message: t(claim.amount ? 'claims.resetPledgeMessage' : 'claims.resetMessage', {
+        name: item.name,
+        share,
+      }),
+      confirmLabel: t('claims.reset'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await resetClaim(item.registryId, claim.id);
+    showSnackbar(t('claims.resetDone'));
+  });
+
+  return (
+    <View style={styles.row}>
+      {giverName ? (
+        <Avatar name={giverName} />
+      ) : (
+        <IconTile icon="home-outline" tone="success" size={sizes.touchTarget} />
+      )}
+      <View style={styles.content}>
+        <View style={styles.header}>
+          <View style={styles.content}>
+            <AppText variant="heading">{giverName ?? t('common:item.alreadyOwned')}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {`${share} · ${formatDate(claim.createdAt, 'dayMonth')}`}
+            </AppText>
+          </View>
+          <AppButton
+            variant="text"
+            isCompact
+            label={t('claims.reset')}
+            aria-label={resetLabel}
+            isDisabled={!reset.isOnline || reset.isRunning}
+            onPress={() => reset.run()}
+            style={styles.resetButton}
+          />
+        </View>
+        {claim.message && (
+          <AppText color="secondaryText" selectable>
+            {t('claims.message', { message: claim.message })}
+          </AppText>
+        )}
+        {claim.contact && (
+          <AppText variant="caption" color="secondaryText" selectable>
+            {t('claims.contact', { contact: claim.contact })}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  content: { flex: 1, gap: 2 },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  resetButton: { marginRight: -spacing.md },
+});
+
+export default ClaimRow;
