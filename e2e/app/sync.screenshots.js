@@ -1,4 +1,5 @@
 const { randomUUID } = require('node:crypto');
+const { getAccountKeys } = require('../../src/store/storage/records');
 const { createOwner } = require('../../test/support/serverApi');
 const { openApp, setDevSettings } = require('../support/appPreview');
 const { createLongText, defineScreenshots } = require('../support/screenshots');
@@ -10,13 +11,20 @@ function createMutation(type, subjectName, properties) {
   return { id: randomUUID(), type, targetId: randomUUID(), fields: {}, editedAt, subjectName, ...properties };
 }
 
-/** Opens the app offline, with `pending` in its stored queue. */
-async function openWithQueue(page, owner, pending) {
-  const record = { queue: { pending, failed: [], localPhotoIds: [] }, clock: { offset: 0, lastEditTime: 0 } };
-  await page.addInitScript(
-    ([key, value]) => localStorage.setItem(key, value),
-    [`nidelle:v1:account:${owner.user.id}:queue`, JSON.stringify(record)],
-  );
+/** Opens the app offline, with `registry` in its cache and `pending` in its queue. */
+async function openWithQueue(page, { owner, registry }, pending) {
+  const keys = getAccountKeys(owner.user.id);
+  const records = {
+    [keys.overview]: { user: owner.user, registryIds: [registry.id], invitations: [], hasLoaded: true },
+    [keys.getRegistryKey(registry.id)]: await owner.getRegistry(registry),
+    [keys.queue]: {
+      queue: { pending, failed: [], localPhotoIds: [] },
+      clock: { offset: 0, lastEditTime: 0 },
+    },
+  };
+  await page.addInitScript((entries) => {
+    for (const [key, record] of entries) localStorage.setItem(key, JSON.stringify(record));
+  }, Object.entries(records));
   await openApp(page, { owner, settings: OFFLINE });
 }
 
@@ -26,7 +34,7 @@ defineScreenshots('sync banner', async ({ page, t, locale, capture }) => {
   const pending = ['Doudou', 'Mobile'].map((name) =>
     createMutation('createItem', name, { registryId: registry.id, fields: { name, currency: 'EUR' } }),
   );
-  await openWithQueue(page, owner, pending);
+  await openWithQueue(page, { owner, registry }, pending);
   await capture('sync-offline-pending');
 
   const heldRoute = new Promise((resolve) => page.route('**/items', resolve, { times: 1 }));
@@ -60,7 +68,7 @@ defineScreenshots('sync issues', async ({ page, t, locale, hasLongTexts, capture
   const title = hasLongTexts ? createLongText(80) : 'Léo & Mia';
   const note = hasLongTexts ? createLongText(500) : '0–6 mois, en bleu';
   const secondRegistry = createMutation('createRegistry', title, { fields: { title } });
-  await openWithQueue(page, owner, [
+  await openWithQueue(page, { owner, registry }, [
     secondRegistry,
     ...['Doudou', 'Mobile', 'Babyphone', 'Bavoirs', 'Transat'].map((name) =>
       createMutation('createItem', name, { registryId: secondRegistry.targetId, fields: { name } }),

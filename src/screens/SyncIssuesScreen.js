@@ -89,7 +89,7 @@ const SyncIssuesScreen = ({ navigation }) => {
             illustration={hasPendingChanges ? 'cloud' : 'logo'}
             title={t(`empty.${emptyState}.title`)}
             message={t(`empty.${emptyState}.message`)}
-            action={{ label: t('common:done'), onPress: () => navigation.goBack() }}
+            action={{ label: t('common:done'), onPress: () => navigation.goBack(), style: styles.doneButton }}
           />
         }
       />
@@ -99,6 +99,7 @@ const SyncIssuesScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  doneButton: { minWidth: 160 },
   introduction: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
 });
 

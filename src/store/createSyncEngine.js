@@ -55,6 +55,7 @@ export function createSyncEngine({ api, replica, services }) {
 
   function synchronizeNow() {
     retryTimer.reset();
+    replica.setState({ loadError: null });
     synchronize();
   }
 

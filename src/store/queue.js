@@ -86,8 +86,9 @@ function resolveFailure(queue, id, getMutationsToSend) {
 /** The mutations keep their edit times, so a retry never overwrites a later edit. */
 export const retryFailure = (queue, id) => resolveFailure(queue, id, getMutations);
 
+/** A 404 on an upload is about the registry, so the dependants would fail too. */
 export const isPhotoFailure = ({ type, error }) =>
-  type === 'uploadPhoto' || PHOTO_ID_FIELDS.includes(error.field);
+  (type === 'uploadPhoto' && error.status !== 404) || PHOTO_ID_FIELDS.includes(error.field);
 
 function getMutationsWithoutPhoto(failure) {
   const photoId = failure.type === 'uploadPhoto' ? failure.targetId : failure.fields[failure.error.field];

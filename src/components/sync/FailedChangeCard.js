@@ -12,6 +12,8 @@ import { getChangeTitle, getDependantTitles, getTypedTexts } from './describeFai
 
 const MAX_DEPENDANT_LINES = 3;
 
+const UNUSABLE_PHOTO_CODES = ['invalid_image', 'invalid_request'];
+
 const ICONS_BY_TYPE = {
   createRegistry: 'gift-outline',
   createItem: 'plus',
@@ -32,7 +34,9 @@ function getReasonKey(failure, registry, user) {
     if (registry && registry.creatorId !== user.id) return 'creatorLimit';
     return user.isPremium ? 'limitLifted' : 'registryLimit';
   }
-  return isPhotoFailure(failure) && failure.error.code === 'invalid_request' ? 'photoUnavailable' : null;
+  return isPhotoFailure(failure) && UNUSABLE_PHOTO_CODES.includes(failure.error.code)
+    ? 'photoUnavailable'
+    : null;
 }
 
 const DetailBox = ({ label, children }) => (
