@@ -33,10 +33,7 @@ async function selectMenuAction(name) {
 }
 
 const getRowNames = () =>
-  screen
-    .queryAllByLabelText(/^Move /)
-    .map((handle) => handle.props['aria-label'] ?? handle.props.accessibilityLabel)
-    .map((label) => label.replace('Move ', ''));
+  screen.getAllByLabelText(/^Move /).map((handle) => handle.props.accessibilityLabel.replace('Move ', ''));
 
 describe('the item list', () => {
   it('filters by status, with counts', async () => {
@@ -64,6 +61,14 @@ describe('the item list', () => {
 
     await press('Show all items');
     expect(screen.getByText('Cot')).toBeOnTheScreen();
+  });
+
+  it('opens an item', async () => {
+    await openRegistry({ extraItems: [{ name: 'Rattle', note: 'In wood, please' }] });
+
+    await press(/^Rattle/);
+
+    expect(await screen.findByText('In wood, please')).toBeOnTheScreen();
   });
 
   it('shows a claim made while it is open', async () => {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useConfirmation } from '../../context/ConfirmationContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useAccountActions } from '../../hooks/useAccount';
+import { useConfirmedOnlineAction } from '../../hooks/useConfirmedOnlineAction';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import AppButton from '../AppButton';
 import AppText from '../AppText';
@@ -15,7 +15,6 @@ const InvitationCard = ({ invitation: { id, registryTitle: title, inviterName, i
   const { t } = useTranslation('registries');
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const requestConfirmation = useConfirmation();
   const { acceptInvitation, declineInvitation } = useAccountActions();
   // Anyone can choose any display name, so the address always shows.
   const inviter = inviterName ? `${inviterName} (${inviterEmail})` : inviterEmail;
@@ -25,19 +24,15 @@ const InvitationCard = ({ invitation: { id, registryTitle: title, inviterName, i
     showSnackbar(t('invitation.accepted'));
     navigation.navigate('RegistryDetail', { registryId });
   });
-  const refusal = useOnlineAction(async () => {
-    await declineInvitation(id);
-    showSnackbar(t('invitation.declined'));
-  });
-  const handleDecline = async () => {
-    const isConfirmed = await requestConfirmation({
+  const refusal = useConfirmedOnlineAction({
+    question: {
       title: t('invitation.declineTitle', { title }),
       message: t('invitation.declineMessage'),
       confirmLabel: t('invitation.declineConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await refusal.run();
-  };
+    },
+    action: () => declineInvitation(id),
+    successMessage: t('invitation.declined'),
+  });
 
   return (
     <Card>
@@ -59,7 +54,7 @@ const InvitationCard = ({ invitation: { id, registryTitle: title, inviterName, i
           label={t('invitation.decline')}
           isLoading={refusal.isRunning}
           isDisabled={!refusal.isOnline || acceptance.isRunning}
-          onPress={handleDecline}
+          onPress={() => refusal.run()}
           style={styles.button}
         />
         <AppButton

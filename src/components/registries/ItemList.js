@@ -54,6 +54,11 @@ const ItemList = ({ registry, filters }) => {
     [navigation, registryId],
   );
 
+  const handleReorder = ({ from, to }) => {
+    // A refresh during the drag can shorten the list.
+    if (Math.max(from, to) < visibleItems.length) moveItem(visibleItems[from].id, visibleItems[to].id);
+  };
+
   const renderItem = ({ item, index }) => (
     <ItemRow
       item={item}
@@ -71,7 +76,7 @@ const ItemList = ({ registry, filters }) => {
       data={visibleItems}
       keyExtractor={getItemKey}
       renderItem={renderItem}
-      onReorder={({ from, to }) => moveItem(visibleItems[from].id, visibleItems[to].id)}
+      onReorder={handleReorder}
       panGesture={panGesture}
       ListHeaderComponent={<ItemListHeader registry={registry} filters={filters} />}
       ListEmptyComponent={<EmptyItemList registry={registry} filters={filters} />}

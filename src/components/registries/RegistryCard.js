@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { colors, radii, spacing } from '../../constants/theme';
+import { radii, spacing, tones } from '../../constants/theme';
 import { countGivenItems, getCountdown } from '../../utils/registries';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -12,19 +12,24 @@ import ProgressBar from '../ProgressBar';
 import StatusChip from '../StatusChip';
 import RegistryDate from './RegistryDate';
 
-const PHOTO_COUNT = 4;
+const PHOTO_FRAMES = [
+  { icon: 'baby-carriage', tone: tones.primary },
+  { icon: 'teddy-bear', tone: tones.warning },
+  { icon: 'baby-bottle-outline', tone: tones.success },
+  { icon: 'gift-outline', tone: tones.accent },
+];
 
-/** The first items, those with a photo ahead. Empty frames complete the row. */
+/** The first items, those with a photo ahead. A frame without an item shows its icon. */
 const PhotoRow = ({ items }) => {
   const sortedItems = partition(items, (item) => Boolean(item.photo ?? item.imageUrl)).flat();
   return (
     <View aria-hidden style={styles.photos}>
-      {Array.from({ length: PHOTO_COUNT }, (_, index) => (
-        <View key={index} style={styles.photoFrame}>
+      {PHOTO_FRAMES.map(({ icon, tone }, index) => (
+        <View key={icon} style={[styles.photoFrame, { backgroundColor: tone.tint }]}>
           {sortedItems[index] ? (
             <ItemPhoto item={sortedItems[index]} />
           ) : (
-            <Icon source="gift-outline" size={24} color={colors.outline} />
+            <Icon source={icon} size={28} color={tone.color} />
           )}
         </View>
       ))}
@@ -86,7 +91,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.photo,
-    backgroundColor: colors.neutralTint,
   },
   row: {
     flexDirection: 'row',

@@ -1,9 +1,12 @@
 import { mapValues, pickBy } from 'es-toolkit';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Icon } from 'react-native-paper';
 import { MAX_LENGTHS } from '../../api/generated/limits';
+import { colors } from '../../constants/theme';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSingleSubmit } from '../../hooks/useSingleSubmit';
 import { createTextValidator } from '../../utils/validation';
 import AppButton from '../AppButton';
 import Card from '../Card';
@@ -25,27 +28,21 @@ const EMPTY_VALUES = {
 /** `registry` is absent for a new one. `onSave` receives the changed fields, once. */
 const RegistryForm = ({ registry, onSave }) => {
   const { t } = useTranslation('registries');
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty, dirtyFields },
-  } = useForm({
+  const form = useForm({
     mode: 'onTouched',
     defaultValues: mapValues(EMPTY_VALUES, (emptyValue, name) => registry?.[name] ?? emptyValue),
   });
+  const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
-  const isSaved = useRef(false);
   const [hasGiftFields, setHasGiftFields] = useState(
     Boolean(registry?.deliveryDetails ?? registry?.paymentInstructions),
   );
 
-  const handleSave = () =>
-    handleSubmit((values) => {
-      if (isSaved.current) return;
-      isSaved.current = true;
-      allowLeaving();
-      onSave(pickBy(values, (_, name) => dirtyFields[name]));
-    })();
+  const handleSave = useSingleSubmit(form, (values) => {
+    allowLeaving();
+    onSave(pickBy(values, (_, name) => dirtyFields[name]));
+  });
 
   const getOptionalLabel = (name) => t('editor.optionalLabel', { label: t(`editor.${name}.label`) });
   const renderLongTextField = (name) => (
@@ -105,6 +102,8 @@ const RegistryForm = ({ registry, onSave }) => {
             icon="truck-outline"
             title={t('editor.giftSection.title')}
             description={t('editor.giftSection.description')}
+            hasChevron={false}
+            accessory={<Icon source="chevron-down" size={22} color={colors.secondaryText} />}
             onPress={() => setHasGiftFields(true)}
           />
         </RowGroup>

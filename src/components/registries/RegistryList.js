@@ -42,7 +42,11 @@ const RegistryList = () => {
             isCompact={invitations.length > 0}
             title={t('home.emptyTitle')}
             message={t('home.emptyMessage')}
-            action={{ label: t('home.createFirst'), onPress: handleCreate }}
+            action={{
+              variant: invitations.length > 0 ? 'text' : 'primary',
+              label: t('home.createFirst'),
+              onPress: handleCreate,
+            }}
           />
         )}
         {activeRegistries.map((registry) => (

@@ -26,9 +26,8 @@ const RegistrySummary = ({ registry }) => {
   const itemCount = registry.items.length;
   const givenCount = countGivenItems(registry.items);
   const hasProgress = registry.hasClaimData && itemCount > 0;
-  const heading = hasProgress
-    ? t('detail.progress', { count: givenCount, total: itemCount })
-    : t('itemCount', { count: itemCount });
+  const countText = itemCount > 0 ? t('itemCount', { count: itemCount }) : t('noItems');
+  const heading = hasProgress ? t('detail.progress', { count: givenCount, total: itemCount }) : countText;
   const openScreen = (name) => navigation.navigate(name, { registryId: registry.id });
 
   return (
