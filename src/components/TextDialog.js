@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
+import { useSingleSubmit } from '../hooks/useSingleSubmit';
 import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 import FormField from './FormField';
@@ -14,13 +15,10 @@ import FormField from './FormField';
 const TextDialog = ({ title, initialText = '', submitLabel, onSubmit, onClose, ...fieldProps }) => {
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
-  const { control, handleSubmit, getValues } = useForm({
-    mode: 'onTouched',
-    defaultValues: { text: initialText },
-  });
-  const hasChanges = () => getValues('text').trim() !== initialText;
+  const form = useForm({ mode: 'onTouched', defaultValues: { text: initialText } });
+  const hasChanges = () => form.getValues('text').trim() !== initialText;
 
-  const handleSave = handleSubmit(({ text }) => {
+  const handleSave = useSingleSubmit(form, ({ text }) => {
     if (hasChanges()) onSubmit(text.trim());
     onClose();
   });
@@ -31,7 +29,7 @@ const TextDialog = ({ title, initialText = '', submitLabel, onSubmit, onClose, .
   return (
     <AppDialog title={title} onDismiss={handleDismiss}>
       <FormField
-        control={control}
+        control={form.control}
         name="text"
         autoFocus
         enterKeyHint="done"

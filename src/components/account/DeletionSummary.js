@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useAccountState } from '../../hooks/useAccount';
 import { findOtherOwner } from '../../utils/accountDeletion';
@@ -10,11 +10,14 @@ const DeletionSummary = () => {
   const user = useAccountState((state) => state.user);
   const registries = useAccountState((state) => state.registries);
 
-  const describeRegistry = (registry) => {
-    const otherOwner = findOtherOwner(registry, user.id);
-    if (!otherOwner) return t('deletion.registryDeleted', { title: registry.title });
-    const name = otherOwner.displayName ?? otherOwner.email;
-    return t('deletion.registryTransferred', { title: registry.title, name });
+  const [sharedRegistries, deletedRegistries] = partition(registries, (registry) =>
+    Boolean(findOtherOwner(registry, user.id)),
+  );
+  const titles = deletedRegistries.map(({ title }) => t('deletion.quotedTitle', { title })).join(', ');
+
+  const describeTransfer = (registry) => {
+    const { displayName, email } = findOtherOwner(registry, user.id);
+    return t('deletion.registryTransferred', { title: registry.title, name: displayName ?? email });
   };
 
   return (
@@ -24,7 +27,8 @@ const DeletionSummary = () => {
       title={t('deletion.warning')}
       statements={compact([
         t('deletion.immediately', { email: user.email }),
-        ...registries.map(describeRegistry),
+        titles && t('deletion.registriesDeleted', { count: deletedRegistries.length, titles }),
+        ...sharedRegistries.map(describeTransfer),
         t('deletion.purge'),
         user.isPremium && t('deletion.subscription'),
       ])}

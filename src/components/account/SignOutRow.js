@@ -13,7 +13,11 @@ const countUnsavedChanges = ({ pendingCount, failedMutations }) =>
 
 function getQuestion(t, unsavedCount) {
   if (unsavedCount === 0) {
-    return { title: t('signOut.question'), message: t('signOut.message'), confirmLabel: t('signOut.title') };
+    return {
+      title: t('signOut.question'),
+      message: t('signOut.message'),
+      confirmLabel: t('signOut.confirm'),
+    };
   }
   return {
     title: t('signOut.unsavedTitle', { count: unsavedCount }),

@@ -1,0 +1,71 @@
+const { createDemoOwner, createOwner } = require('../../test/support/serverApi');
+const { openApp, setDevSettings } = require('../support/appPreview');
+const { createLongText, defineScreenshots } = require('../support/screenshots');
+
+const isChecklistUrl = (url) => url.pathname === '/checklist';
+
+const openTab = (page, t) => page.getByRole('tab', { name: t('common:tabs.ChecklistTab') }).click();
+
+defineScreenshots('checklist', async ({ page, t, locale, hasLongTexts, capture }) => {
+  const clickButton = (name) => page.getByRole('button', { name }).last().click();
+  const owner = await createDemoOwner({ locale });
+  const { entries } = await owner.send('GET', '/checklist');
+  const entry = entries.filter(({ category }) => category === 'hospital_bag')[2];
+  const item = await owner.createItem(await owner.createRegistry());
+  const label = hasLongTexts ? createLongText(120) : entry.label;
+  await owner.send('PATCH', `/checklist/${entry.id}`, { label, linkedItemId: item.id });
+
+  await openApp(page, { owner });
+  await openTab(page, t);
+  await page.getByRole('button', { name: t('checklist:send.title') }).waitFor();
+  await capture('checklist');
+
+  await clickButton(t('checklist:send.title'));
+  await capture('checklist-send');
+  await clickButton(t('common:cancel'));
+
+  const category = t('common:categories.hospital_bag');
+  await clickButton(category);
+  await capture('checklist-expanded');
+
+  await clickButton(t('checklist:entry.actions', { label }));
+  await capture('checklist-menu');
+  await page.getByRole('menuitem', { name: t('common:delete') }).click();
+  await capture('checklist-undo');
+  await clickButton(t('checklist:entry.undo'));
+
+  await setDevSettings(page, { isForcedOffline: true });
+  await clickButton(t('checklist:add.actionLabel', { category }));
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('checklist:add.submit') })
+    .click();
+  await capture('checklist-add-empty');
+  await page.getByLabel(t('checklist:entry.label')).fill(label);
+  await page.keyboard.press('Enter');
+  await capture('checklist-added-offline');
+});
+
+defineScreenshots('checklist states', async ({ page, t, locale, capture }) => {
+  const owner = await createOwner({ locale });
+  const { entries } = await owner.send('GET', '/checklist');
+  for (const { id } of entries) await owner.send('PATCH', `/checklist/${id}`, { done: true });
+  const interceptedRoute = new Promise((resolve) => page.route(isChecklistUrl, resolve, { times: 1 }));
+
+  await openApp(page, { owner });
+  await openTab(page, t);
+  await capture('checklist-loading');
+
+  await page.route(isChecklistUrl, (route) => route.abort());
+  await (await interceptedRoute).abort();
+  await page
+    .getByRole('button', { name: t('common:retry') })
+    .last()
+    .waitFor();
+  await capture('checklist-error');
+
+  // The store retries by itself.
+  await page.unroute(isChecklistUrl);
+  await page.getByText(t('checklist:allDone.title')).last().waitFor();
+  await capture('checklist-all-done');
+});
