@@ -15,6 +15,8 @@ import { isActiveRegistry } from '../utils/registries';
 const RegistryDetail = ({ registry, onAddItem }) => {
   const { t } = useTranslation('registries');
   const filters = useItemFilters(registry);
+  // The empty state has its own button.
+  const hasFab = isActiveRegistry(registry) && registry.items.length > 0 && !filters.search;
 
   const header = (
     <ScreenHeader title={registry.title}>
@@ -34,8 +36,8 @@ const RegistryDetail = ({ registry, onAddItem }) => {
       {filters.search && (
         <ItemSearch items={registry.items} search={filters.search} onChange={filters.setSearch} />
       )}
-      <ItemList registry={registry} filters={filters} />
-      {isActiveRegistry(registry) && <AppFab label={t('addItem')} onPress={onAddItem} />}
+      <ItemList registry={registry} filters={filters} hasFab={hasFab} />
+      {hasFab && <AppFab label={t('addItem')} onPress={onAddItem} />}
     </ScreenLayout>
   );
 };

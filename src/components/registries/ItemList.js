@@ -36,11 +36,11 @@ function useItemMove({ id: registryId, items }) {
 }
 
 /** `filters` is the result of `useItemFilters`. */
-const ItemList = ({ registry, filters }) => {
+const ItemList = ({ registry, filters, hasFab }) => {
   const { id: registryId, items } = registry;
   const { visibleItems, search } = filters;
   const navigation = useNavigation();
-  const contentStyle = useContentStyle({ hasFab: true });
+  const contentStyle = useContentStyle({ hasFab });
   const moveItem = useItemMove(registry);
   const listRef = useRef(null);
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.sm },
   tile: { minWidth: '25%', flexGrow: 1, alignItems: 'center', gap: spacing.xs },
 });
 
