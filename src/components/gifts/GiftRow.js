@@ -8,6 +8,7 @@ import ItemPhoto from '../ItemPhoto';
 import TickChip from './TickChip';
 
 const PHOTO_SIZE = 48;
+const MIN_TEXT_WIDTH = 88;
 
 const GiftRow = ({ gift: { item, claim }, isGuestThanked }) => {
   const { t } = useTranslation('gifts');
@@ -42,8 +43,15 @@ const GiftRow = ({ gift: { item, claim }, isGuestThanked }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  // With large text, the tick wraps to its own line.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
 });
 
 export default GiftRow;

@@ -63,8 +63,14 @@ const ThankYouActions = ({ registryId, guest }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  button: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  button: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default ThankYouActions;

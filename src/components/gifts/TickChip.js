@@ -29,7 +29,7 @@ const TickChip = ({ text, label, isChecked, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, maxWidth: '50%', justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
 });
 
 export default TickChip;

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginVertical: spacing.xs,
     borderRadius: radii.card,
+    backgroundColor: colors.surface,
   },
 });
 

@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+import axios from 'axios';
+import * as Clipboard from 'expo-clipboard';
+import { AppState } from 'react-native';
+import {
+  createOwnedRegistry,
+  renderRegistryScreen,
+  waitForServerRegistry,
+} from '../../test/support/registryScreens';
+import { press } from '../../test/support/renderApp';
+import { createClaim, generateClientAddress } from '../../test/support/serverApi';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const GUEST_COOKIE = `guest=${'a'.repeat(22)}`;
+
+const renderGifts = (owner) => renderRegistryScreen(owner, { tile: 'Gifts' });
+const findTab = (name) => screen.findByRole('tab', { name });
+
+/** Claims "Item 1", "Item 2" and so on, all from one browser. */
+async function createGifts(claims, registryChanges) {
+  const { owner, registry } = await createOwnedRegistry(registryChanges);
+  for (const [index, claim] of claims.entries()) {
+    const item = await owner.createItem(registry, { name: `Item ${index + 1}` });
+    await axios.post(
+      `${process.env.TEST_API_URL}/claims`,
+      { slug: registry.shareSlug, itemId: item.id, giverName: 'Mamie', ...claim },
+      {
+        adapter: 'http',
+        proxy: false,
+        headers: { Cookie: GUEST_COOKIE, 'X-Forwarded-For': generateClientAddress() },
+      },
+    );
+  }
+  return { owner, registry };
+}
+
+const waitForServerClaims = (data, claims) =>
+  waitForServerRegistry(data, { items: claims.map((claim) => ({ claims: claim ? [claim] : [] })) });
+
+async function openReset(name) {
+  await press(`More actions for ${name}`);
+  await press(/^Reset this guest’s gifts/, 'menuitem');
+}
+
+beforeEach(() => {
+  // The registry is polled only while the app is active.
+  AppState.currentState = 'active';
+});
+
+describe('Gifts and thank-yous', () => {
+  it('is empty until a guest claims an item', async () => {
+    const { owner, registry } = await createOwnedRegistry();
+    const item = await owner.createItem(registry);
+    await renderGifts(owner);
+    await screen.findByText(/Each gift will appear here/);
+
+    await createClaim(registry, item, { message: 'Enjoy!' });
+
+    expect(await screen.findByText('“Enjoy!”')).toBeOnTheScreen();
+  });
+
+  it('copies a guest’s contact detail', async () => {
+    const { owner } = await createGifts([{ contact: 'mamie@example.com' }]);
+    await renderGifts(owner);
+
+    await press('Copy mamie@example.com');
+
+    expect(Clipboard.setStringAsync).toHaveBeenCalledWith('mamie@example.com');
+  });
+
+  it('queues the received and thanked ticks offline', async () => {
+    const data = await createGifts([{}, {}]);
+    const { setOffline } = await renderGifts(data.owner);
+    await setOffline(true);
+
+    await press('Received: Item 2', 'checkbox');
+    await press('Thanked: Mamie', 'checkbox');
+    await screen.findByText('Everyone has been thanked');
+    await setOffline(false);
+
+    await waitForServerClaims(data, [
+      { isReceived: false, isThanked: true },
+      { isReceived: true, isThanked: true },
+    ]);
+  });
+
+  it('undoes the thanked tick', async () => {
+    const { owner } = await createGifts([{}]);
+    await renderGifts(owner);
+    await press('Thanked: Mamie', 'checkbox');
+    await findTab('Thanked 1');
+
+    await press('Undo');
+
+    expect(await findTab('To thank 1')).toBeOnTheScreen();
+  });
+
+  it('shares a thank-you, and ticks the guest once the owner confirms', async () => {
+    const { owner } = await createGifts([{}, {}]);
+    const { services } = await renderGifts(owner);
+
+    await press('Say thank you to Mamie');
+    await press('Yes, mark as thanked');
+
+    expect(services.shareSheet.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('“Item 1” and “Item 2”'),
+    );
+    expect(await findTab('Thanked 1')).toBeOnTheScreen();
+  });
+
+  it('resets all the claims of a browser, after naming its other guests', async () => {
+    const data = await createGifts([{}, {}, { giverName: 'Papi' }]);
+    await renderGifts(data.owner);
+
+    await openReset('Mamie');
+    await screen.findByText(/from the same browser by Papi/);
+    await press('Reset');
+
+    await waitForServerClaims(data, [null, null, null]);
+  });
+
+  it('resets all the gifts recorded under one name, and no other', async () => {
+    const data = await createOwnedRegistry();
+    for (const giverName of ['Papi', 'Papi', 'Marraine']) {
+      const item = await data.owner.createItem(data.registry);
+      await data.owner.send('POST', `/items/${item.id}/claims`, { giverName });
+    }
+    await renderGifts(data.owner);
+
+    await openReset('Papi');
+    await press('Reset');
+
+    await waitForServerClaims(data, [null, null, { giverName: 'Marraine' }]);
+  });
+
+  it('refuses a reset offline', async () => {
+    const { owner } = await createGifts([{}]);
+    const { setOffline } = await renderGifts(owner);
+    await setOffline(true);
+
+    await openReset('Mamie');
+
+    expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+  });
+
+  it('shows the gifts only after the reveal has reached the server', async () => {
+    const { owner } = await createGifts([{}], { hideClaims: true });
+    const { setOffline } = await renderGifts(owner);
+    await setOffline(true);
+
+    await press('Reveal the gifts');
+    await press('Reveal my gifts');
+    await screen.findByRole('button', { name: 'Try again' });
+    await setOffline(false);
+
+    expect(await findTab('To thank 1')).toBeOnTheScreen();
+  });
+});
