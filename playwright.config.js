@@ -33,6 +33,7 @@ module.exports = defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
     screenshot: 'only-on-failure',
+    actionTimeout: 30_000,
     launchOptions: {
       executablePath:
         process.env.CHROMIUM_PATH ??
