@@ -126,12 +126,14 @@ test('a pledge shows how to pay, and its progress reaches other guests', async (
   });
   await Promise.all([openLivePage(page, registry.shareUrl), openLivePage(otherPage, registry.shareUrl)]);
   await openClaimForm(page);
+  await openClaimForm(otherPage);
 
   await page.getByLabel('Your amount').fill('12,50 €');
   await submitClaimForm(page);
 
   await expect(page.getByRole('dialog')).toContainText('By bank transfer');
   await expect(getCard(otherPage)).toContainText('€12.50 pledged €87.50 to go');
+  await expect(otherPage.getByRole('dialog')).toContainText('€87.50 to go');
 });
 
 test('the private link opens the gifts in another browser, and its token is in no URL or referrer', async ({

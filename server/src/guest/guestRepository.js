@@ -1,11 +1,10 @@
-/** Returns the registry, archived or not, with its creator's `ownerLocale`. */
-export async function findRegistryBySlug(database, slug) {
-  const [registry] = await database('registries')
+/** Each registry, archived or not, has its creator's `ownerLocale`. */
+export const listRegistriesBySlug = (database, slugs) =>
+  database('registries')
     .join('users', 'users.id', 'registries.creatorId')
-    .where({ shareSlug: slug, deletedAt: null })
+    .whereIn('shareSlug', slugs)
+    .whereNull('deletedAt')
     .select('registries.*', 'users.locale as ownerLocale');
-  return registry;
-}
 
 export const listRegistryStates = (database, registryIds) =>
   database('registries')

@@ -57,10 +57,15 @@ export function enhanceSheets(registryPage, messages) {
     }
   }
 
-  function updateUnavailableNotice() {
+  /** Brings an open claim form in line with its card, and leaves its fields alone. */
+  function updateClaimForm() {
     const notice = document.getElementById('unavailable-notice');
-    if (!notice || !content.querySelector('form')) return;
-    notice.hidden = !document.getElementById(`item-${notice.dataset.itemId}`)?.classList.contains('is-taken');
+    const card = notice && document.getElementById(`item-${notice.dataset.itemId}`);
+    if (!card || !content.querySelector('form')) return;
+
+    notice.hidden = !card.classList.contains('is-taken');
+    const funding = card.querySelector('.funding');
+    if (funding) content.querySelector('.funding')?.replaceWith(funding.cloneNode(true));
   }
 
   interceptClicks('[data-sheet-link]', (link) => {
@@ -86,7 +91,7 @@ export function enhanceSheets(registryPage, messages) {
   dialog.addEventListener('close', () => {
     if (openerCard?.isConnected && !openerCard.contains(document.activeElement)) moveFocus(openerCard);
   });
-  registryPage.events.addEventListener('update', updateUnavailableNotice);
+  registryPage.events.addEventListener('update', updateClaimForm);
 
   return { openSheet };
 }

@@ -94,6 +94,7 @@ h2 {
   font-size: 1rem;
   font-weight: 600;
   line-height: 1.3;
+  text-wrap: pretty;
 }
 
 :focus-visible {

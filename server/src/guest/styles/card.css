@@ -145,11 +145,12 @@
     justify-content: space-between;
   }
 
-  .badges {
+  .badge:first-child {
     position: absolute;
     top: 20px;
-    right: 20px;
     left: 20px;
+    background: var(--surface);
+    box-shadow: 0 0 0 1px var(--divider);
   }
 
   /* The height of a button and a link, so that the buttons of a row line up. */

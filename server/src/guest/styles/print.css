@@ -60,7 +60,7 @@
     margin: 0;
   }
 
-  .badges {
+  .badge:first-child {
     position: static;
   }
 

@@ -147,6 +147,11 @@
   .hero h1 {
     font-size: 1.65rem;
   }
+
+  /* No cut-off chip would show that the row scrolls. */
+  .chips {
+    flex-wrap: wrap;
+  }
 }
 
 @media (min-width: 720px) {

@@ -15,6 +15,13 @@ dialog:not([open]) {
   display: none;
 }
 
+/* Touch screens only: hiding a desktop scrollbar would shift the page. */
+@media (hover: none) {
+  body:has(> dialog[open]) {
+    overflow: hidden;
+  }
+}
+
 /* Older browsers give ::backdrop no custom properties, and keep their own tint. */
 @supports (color: light-dark(red, red)) {
   dialog::backdrop {
@@ -81,6 +88,14 @@ dialog:not([open]) {
   display: flex;
   align-items: center;
   gap: 12px;
+}
+
+/* The card shows a long name in full. Here it would push the form off the screen. */
+.item-heading [dir] {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
 }
 
 .item-heading h1 {
