@@ -26,7 +26,7 @@ module.exports = defineConfig([
     files: ['server/src/guest/client/**', 'server/bench/**', 'e2e/**'],
     languageOptions: { globals: globals.browser },
   },
-  { files: ['{src,dev}/**/*.test.js', 'test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['src/**/*.{test,bench}.js', 'test/**'], languageOptions: { globals: globals.jest } },
   {
     rules: {
       eqeqeq: 'error',
@@ -37,7 +37,7 @@ module.exports = defineConfig([
   },
   {
     files: ['index.js', 'App.js', 'src/**', 'server/src/**'],
-    ignores: ['**/*.test.js'],
+    ignores: ['**/*.{test,bench}.js'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -9,10 +9,11 @@ import { createPush } from './src/services/push';
 const { apiUrl, bugsnagApiKey } = readAppConfig();
 
 const services = {
+  // First, because Bugsnag reads NetInfo at start, and NetInfo probes a third party until it is configured.
+  ...createDeviceServices({ apiUrl }),
   crashReporter: createCrashReporter({ apiKey: bugsnagApiKey }),
   billing: createBilling(),
   push: createPush(),
-  ...createDeviceServices({ apiUrl }),
 };
 
 const NidelleApp = () => <App apiUrl={apiUrl} services={services} />;

@@ -6,7 +6,7 @@ const clickButton = (page, name) => page.getByRole('button', { name }).last().cl
 const openAccount = (page, t) => page.getByRole('tab', { name: t('common:tabs.AccountTab') }).click();
 
 async function openStats(page, t, registry) {
-  await clickButton(page, registry.title);
+  await page.getByRole('button', { name: registry.title }).first().click();
   await clickButton(page, t('registries:detail.stats'));
 }
 

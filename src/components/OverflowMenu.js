@@ -12,13 +12,13 @@ import SpringPressable from './SpringPressable';
  *
  * @param {{ actions: ({ label: string, icon: string, onPress: Function, isDestructive?: boolean } | false)[] }} props
  */
-const OverflowMenu = ({ actions, label, icon = 'dots-vertical', color }) => {
+const OverflowMenu = ({ actions, label, icon = 'dots-vertical', ...buttonProps }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const button = (
     <AppIconButton
       icon={icon}
-      color={color}
+      {...buttonProps}
       label={label ?? t('moreActions')}
       onPress={() => setIsOpen(true)}
     />
