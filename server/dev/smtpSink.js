@@ -17,6 +17,8 @@ export async function startSmtpSink() {
       }, done);
     },
   });
+  // A client that resets its connection raises this event.
+  server.on('error', () => {});
   const socketServer = server.listen(0, '127.0.0.1');
   await once(socketServer, 'listening');
 

@@ -4,6 +4,7 @@ import { ForbiddenError, UnauthorizedError } from '../common/errors.js';
 import { computeHmac, generateToken, hashToken } from '../common/tokens.js';
 import { getTranslator } from '../common/translations.js';
 import { runTransaction } from '../database/runTransaction.js';
+import { isMailOutage } from '../mail/createMailer.js';
 import {
   deleteSignInRequest,
   incrementAttemptCount,
@@ -22,24 +23,9 @@ const ATTEMPTS_PER_ADDRESS = { name: 'signInAttemptsPerAddress', maxCount: 30, w
 
 const hashCode = (config, { email, code }) => computeHmac(config.secretKey, 'signInCode', email, code);
 
-export async function requestSignIn(context, { email, locale, clientNetwork }) {
-  const { config, database, clock, mailer, rateLimiter } = context;
-  await rateLimiter.consume(REQUESTS_PER_NETWORK, clientNetwork);
-  await rateLimiter.consume(REQUESTS_PER_ADDRESS, email);
-
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const token = generateToken();
-  await upsertSignInRequest(database, {
-    email,
-    locale,
-    codeHash: hashCode(config, { email, code }),
-    tokenHash: hashToken(token),
-    attemptCount: 0,
-    expiresAt: new Date(clock.now().getTime() + CODE_LIFETIME_MS),
-  });
-
+function sendSignInMail({ config, mailer }, { email, locale, code, token }) {
   const t = getTranslator(locale, 'signInMail');
-  await mailer.send({
+  return mailer.send({
     to: email,
     locale,
     subject: t('subject', { code }),
@@ -48,6 +34,31 @@ export async function requestSignIn(context, { email, locale, clientNetwork }) {
     code,
     action: { label: t('action'), url: `${config.publicUrl}/sign-in/${token}?lang=${locale}` },
     footnote: t('footnote'),
+  });
+}
+
+/** The e-mail goes first, so that an SMTP failure leaves the previous code valid. */
+export async function requestSignIn(context, { email, locale, clientNetwork }) {
+  const { config, database, clock, rateLimiter } = context;
+  await rateLimiter.consume(REQUESTS_PER_NETWORK, clientNetwork);
+  await rateLimiter.consume(REQUESTS_PER_ADDRESS, email);
+
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const token = generateToken();
+  try {
+    await sendSignInMail(context, { email, locale, code, token });
+  } catch (error) {
+    if (isMailOutage(error)) await rateLimiter.refund(REQUESTS_PER_ADDRESS, email);
+    throw error;
+  }
+
+  await upsertSignInRequest(database, {
+    email,
+    locale,
+    codeHash: hashCode(config, { email, code }),
+    tokenHash: hashToken(token),
+    attemptCount: 0,
+    expiresAt: new Date(clock.now().getTime() + CODE_LIFETIME_MS),
   });
 }
 

@@ -32,6 +32,8 @@ export function createRateLimiter({ database, config }) {
       }),
   );
 
+  const getKey = (subject) => computeHmac(config.secretKey, 'rateLimit', subject);
+
   return {
     /**
      * Throws TooManyRequestsError once `subject` exceeds `limit`. Only an HMAC of `subject` is stored.
@@ -40,10 +42,9 @@ export function createRateLimiter({ database, config }) {
      * @param {string} subject
      */
     async consume(limit, subject) {
-      const key = computeHmac(config.secretKey, 'rateLimit', subject);
       try {
         // Renewing an expired row can deadlock with the cleanup that deletes it.
-        await retryOnDeadlock(() => getCounter(limit).consume(key));
+        await retryOnDeadlock(() => getCounter(limit).consume(getKey(subject)));
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         throw new TooManyRequestsError(
@@ -52,5 +53,8 @@ export function createRateLimiter({ database, config }) {
         );
       }
     },
+
+    /** Takes back one `consume`, for a request that failed through no fault of `subject`. */
+    refund: (limit, subject) => getCounter(limit).reward(getKey(subject)),
   };
 }

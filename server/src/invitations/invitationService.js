@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { lockActiveUser } from '../account/userService.js';
 import { BadRequestError, ConflictError, NotFoundError } from '../common/errors.js';
 import { runTransaction } from '../database/runTransaction.js';
+import { isMailOutage } from '../mail/createMailer.js';
 import { getOwnedRegistry, lockOwnedRegistry } from '../registries/registryAccess.js';
 import {
   deleteOwner,
@@ -41,7 +42,12 @@ export async function inviteCoOwner(context, { inviter, registryId, email }) {
   await assertNoCoOwner(database, registry);
   await rateLimiter.consume(INVITATIONS_PER_USER, inviter.id);
   await rateLimiter.consume(INVITATIONS_PER_ADDRESS, email);
-  await sendInvitationMail(context, { inviter, registry, email });
+  try {
+    await sendInvitationMail(context, { inviter, registry, email });
+  } catch (error) {
+    if (isMailOutage(error)) await rateLimiter.refund(INVITATIONS_PER_ADDRESS, email);
+    throw error;
+  }
 
   return runTransaction(database, async (transaction) => {
     await assertNoCoOwner(transaction, await lockOwnedRegistry(transaction, ownership));

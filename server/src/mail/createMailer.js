@@ -1,6 +1,6 @@
 import { Eta } from 'eta';
 import nodemailer from 'nodemailer';
-import { ServiceUnavailableError } from '../common/errors.js';
+import { BadRequestError, ServiceUnavailableError } from '../common/errors.js';
 
 // Below the app's request timeout, so that the user sees this server's error.
 const SMTP_TIMEOUT_MS = 8000;
@@ -24,6 +24,12 @@ function renderText({ heading, introduction, code, action, footnote }) {
   return [heading, introduction, code, actionText, footnote].filter(Boolean).join('\n\n');
 }
 
+// 501 and 5.1.1 to 5.1.3 blame the address. Other refusals of a recipient, such as "relay denied", blame the set-up.
+const isAddressRefusal = ({ command, response }) =>
+  command === 'RCPT TO' && /^(501|5\d\d[ -]5\.1\.[1-3])\b/.test(response);
+
+export const isMailOutage = (error) => error.code === 'mail_unavailable';
+
 export function createMailer({ smtpUrl, mailFrom }) {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
@@ -45,6 +51,8 @@ export function createMailer({ smtpUrl, mailFrom }) {
           attachments: [{ path: `${import.meta.dirname}/templates/logo.png`, cid: 'logo' }],
         });
       } catch (error) {
+        if (isAddressRefusal(error))
+          throw new BadRequestError('SMTP server refused email', { field: 'email' });
         throw new ServiceUnavailableError('SMTP server did not accept the message', {
           code: 'mail_unavailable',
           cause: error,
