@@ -51,6 +51,17 @@ describe('content', () => {
     expect((await getPage(guest, registry)).$('.price strong').text()).toBe(expected);
   });
 
+  it('loads a photo lazily, from addresses that exist', async () => {
+    const { owner, guest, registry, item } = await createSharedRegistry(server);
+    const { photoId } = await uploadPhoto(owner, registry);
+    await owner.patch(`/items/${item.id}`).send({ photoId }).expect(200);
+
+    const { loading, srcset } = (await getPage(guest, registry)).$('.card img').attr();
+    const responses = await Promise.all(srcset.match(/\/images\S+/g).map((path) => guest.get(path)));
+
+    expect([loading, ...responses.map(({ type }) => type)]).toEqual(['lazy', 'image/webp', 'image/webp']);
+  });
+
   it('never links to the image of a shop', async () => {
     const { guest, registry } = await createSharedRegistry(server, [
       { imageUrl: 'https://shop.example/a.jpg' },
