@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 
 const PRODUCTION_ENTRY_POINT = `${import.meta.dirname}/../src/index.js`;
 
-const DEFAULT_ENVIRONMENT = {
+export const PROCESS_ENVIRONMENT = {
   HOST: '127.0.0.1',
   PORT: '0',
   PUBLIC_URL: 'https://nidelle.example',
@@ -26,7 +26,7 @@ export async function startServerProcess(
   environment,
   { entryPoint = PRODUCTION_ENTRY_POINT, execArgv = [] } = {},
 ) {
-  const child = fork(entryPoint, { env: { ...DEFAULT_ENVIRONMENT, ...environment }, execArgv, silent: true });
+  const child = fork(entryPoint, { env: { ...PROCESS_ENVIRONMENT, ...environment }, execArgv, silent: true });
   const closed = once(child, 'close');
   const outputLines = [];
 

@@ -13,6 +13,6 @@ export const JOB_TYPES = { ...IMAGE_JOB_TYPES, ...NOTIFICATION_JOB_TYPES, ...PUR
 /**
  * Every process runs these, so each `run` must tolerate a concurrent copy of itself.
  *
- * @type {{ run: (context: object) => Promise<void>, intervalMs: number }[]}
+ * @type {{ run: (context: object, signal?: AbortSignal) => Promise<void>, intervalMs: number }[]}
  */
 export const PERIODIC_TASKS = [...NOTIFICATION_TASKS, ...CLEANUP_TASKS];

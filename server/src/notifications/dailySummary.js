@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { DateTime, Duration } from 'luxon';
-import { lockUser, updateUser } from '../account/userRepository.js';
+import { listPremiumTimeZones, lockUser, updateUser } from '../account/userRepository.js';
 import { getTranslator } from '../common/translations.js';
 import { runTransaction } from '../database/runTransaction.js';
 import { enqueueJob } from '../jobs/jobRepository.js';
@@ -14,11 +14,26 @@ const FIRST_SUMMARY_PERIOD_MS = Duration.fromObject({ days: 1 }).toMillis();
 const listSummaryTargets = (database, criteria, now) =>
   listPushTargets(database, { ...criteria, notifyDailySummary: true }, now);
 
+/** The start of the local day whose summary is due. Undefined before 19:00. */
+function getDueDayStart(timeZone, now) {
+  const localNow = DateTime.fromJSDate(now, { zone: timeZone });
+  return localNow.hour >= SUMMARY_HOUR ? localNow.startOf('day').toJSDate() : undefined;
+}
+
 /** Due from 19:00 until local midnight, once per local date, so that an outage at 19:00 only delays it. */
 function isSummaryDue({ timeZone, lastSummaryAt }, now) {
-  const localNow = DateTime.fromJSDate(now, { zone: timeZone });
-  if (localNow.hour < SUMMARY_HOUR) return false;
-  return lastSummaryAt === null || lastSummaryAt < localNow.startOf('day').toJSDate();
+  const dayStart = getDueDayStart(timeZone, now);
+  return dayStart !== undefined && (lastSummaryAt === null || lastSummaryAt < dayStart);
+}
+
+/** Applies `isSummaryDue` in SQL, so that a check does not load every paid user. */
+async function listDueUserIds(database, timeZone, now) {
+  const dayStart = getDueDayStart(timeZone, now);
+  if (!dayStart) return [];
+  const targets = await listSummaryTargets(database, { timeZone }, now).where((query) =>
+    query.whereNull('lastSummaryAt').orWhere('lastSummaryAt', '<', dayStart),
+  );
+  return uniq(targets.map((target) => target.userId));
 }
 
 /** `lastSummaryAt` moves under the user's lock and with the jobs, so that only one process enqueues them. */
@@ -39,13 +54,14 @@ function enqueueUserSummaries(database, userId, now) {
   });
 }
 
-export async function enqueueDueSummaries({ database, clock, pushSender }) {
+export async function enqueueDueSummaries({ database, clock, pushSender }, signal) {
   if (!pushSender) return;
   const now = clock.now();
-  const targets = await listSummaryTargets(database, {}, now);
-  const dueTargets = targets.filter((target) => isSummaryDue(target, now));
-  for (const userId of uniq(dueTargets.map((target) => target.userId))) {
-    await enqueueUserSummaries(database, userId, now);
+  for (const timeZone of await listPremiumTimeZones(database, now)) {
+    for (const userId of await listDueUserIds(database, timeZone, now)) {
+      if (signal?.aborted) return;
+      await enqueueUserSummaries(database, userId, now);
+    }
   }
 }
 

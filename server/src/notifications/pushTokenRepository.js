@@ -13,7 +13,7 @@ export const deletePushToken = (database, token) => database('pushTokens').where
 /**
  * Returns one row per device and active registry of each owner whose paid tier is current at `now`.
  *
- * @param {object} criteria Any of `registryId`, `sessionTokenHash`, `users.id` and the `notify*` settings.
+ * @param {object} criteria Any of `registryId`, `sessionTokenHash`, `users.id`, `timeZone` and the `notify*` settings.
  */
 export function listPushTargets(database, criteria, now) {
   return database('pushTokens')
@@ -24,6 +24,6 @@ export function listPushTargets(database, criteria, now) {
     .where({ ...criteria, status: 'active', deletedAt: null, deletionRequestedAt: null })
     .where('premiumUntil', '>', now)
     .select('token', 'platform', 'sessionTokenHash')
-    .select('users.id as userId', 'locale', 'timeZone', 'lastSummaryAt')
+    .select('users.id as userId', 'locale')
     .select('registryId', 'title as registryTitle', 'hideClaims');
 }
