@@ -9,6 +9,13 @@ import { useStableCallback } from './useStableCallback';
 
 // Must exceed the duration of a snackbar that has an action, with its transitions.
 const DELETION_DELAY_MS = 8000;
+const MAX_SNACKBAR_LABEL_LENGTH = 40;
+
+function truncateLabel(label) {
+  const codePoints = [...label];
+  if (codePoints.length <= MAX_SNACKBAR_LABEL_LENGTH) return label;
+  return `${codePoints.slice(0, MAX_SNACKBAR_LABEL_LENGTH).join('').trimEnd()}…`;
+}
 
 /**
  * A deleted default entry cannot be created again, so `deleteEntry` only hides the entry while the snackbar offers
@@ -30,7 +37,8 @@ export function useUndoableEntryDeletion() {
     [deleteChecklistEntry],
   );
 
-  const showDeletion = ({ label }, action) => showSnackbar(t('entry.deleted', { label }), action);
+  const showDeletion = ({ label }, action) =>
+    showSnackbar(t('entry.deleted', { label: truncateLabel(label) }), action);
 
   const flushDeletion = useStableCallback(() => {
     if (!hiddenEntry) return;

@@ -60,8 +60,14 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   summary: { flex: 1, gap: spacing.xs + 2 },
-  texts: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  texts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { maxWidth: '100%' },
 });
 
 export default memo(CategoryRow);
