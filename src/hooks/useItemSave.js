@@ -1,33 +1,24 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../api/generated/limits';
 import { useSnackbar } from '../context/SnackbarContext';
 import { playSuccessHaptic } from '../utils/haptics';
-import { getGroupGiftLock, getItemChanges, toItemFields } from '../utils/itemForm';
+import { getGroupGiftLock, getItemChanges, hasGroupGiftChange, toItemFields } from '../utils/itemForm';
 import { isHttpUrl } from '../utils/productLinks';
 import { useAccountActions } from './useAccount';
 
-/**
- * Returns `saveItem(values)`, which creates an item, or updates `item`, and `isFull`. `saveItem` resolves to true
- * at most once, so that a double tap saves once. It explains a refusal in a snackbar.
- */
+/** `saveItem(values)` creates an item, or updates `item`. It resolves to false, after a snackbar, if it cannot. */
 export function useItemSave({ registry, item, initialValues, checklistEntryId }) {
   const { t } = useTranslation('items');
   const { addPhoto, createItem, updateChecklistEntry, updateItem } = useAccountActions();
   const showSnackbar = useSnackbar();
-  const isSubmitted = useRef(false);
   const isFull = !item && registry.items.length >= LIMITS.maxItemsPerRegistry;
 
   const getRefusal = (values) => {
     if (isFull) return t('editor.full');
-    if (!getGroupGiftLock(registry, item)) return null;
     // The controls are locked, but a claim can arrive after the user has changed them.
-    const { isGroupGift = item.isGroupGift, currency = item.currency } = getItemChanges(
-      initialValues,
-      values,
-    );
-    const breaksLock = isGroupGift !== item.isGroupGift || (isGroupGift && currency !== item.currency);
-    return breaksLock ? t('errors:group_gift_locked') : null;
+    const isLocked =
+      getGroupGiftLock(registry, item) && hasGroupGiftChange(item, getItemChanges(initialValues, values));
+    return isLocked ? t('errors:group_gift_locked') : null;
   };
 
   const preparePhotoFields = async (photoUri) => {
@@ -48,17 +39,14 @@ export function useItemSave({ registry, item, initialValues, checklistEntryId })
   };
 
   const saveItem = async (values) => {
-    if (isSubmitted.current) return false;
     const refusal = getRefusal(values);
     if (refusal) {
       showSnackbar(refusal);
       return false;
     }
 
-    isSubmitted.current = true;
     const photoFields = await preparePhotoFields(values.photoUri).catch(() => null);
     if (!photoFields) {
-      isSubmitted.current = false;
       showSnackbar(t('editor.photoNotSaved'));
       return false;
     }

@@ -80,5 +80,9 @@ export function getGroupGiftLock(registry, item) {
   return item.claims.length > 0 ? 'claimed' : null;
 }
 
+/** Whether the changes in the second argument touch what `getGroupGiftLock` protects. */
+export const hasGroupGiftChange = (item, { isGroupGift = item.isGroupGift, currency = item.currency }) =>
+  isGroupGift !== item.isGroupGift || (isGroupGift && currency !== item.currency);
+
 export const shouldSuggestGroupGift = ({ price, currency, quantityWanted, isGroupGift }) =>
   !isGroupGift && quantityWanted === 1 && parseAmount(price, currency) >= COSTLY_PRICE_BY_CURRENCY[currency];

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
-import { useConfirmation } from '../../context/ConfirmationContext';
-import { useSnackbar } from '../../context/SnackbarContext';
 import { useAccountActions } from '../../hooks/useAccount';
+import { useConfirmedOnlineAction } from '../../hooks/useConfirmedOnlineAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import AppButton from '../AppButton';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
@@ -15,8 +13,6 @@ const ClaimRow = ({ item, claim }) => {
   const { t } = useTranslation('items');
   const { formatDate, formatMoney } = useFormatters();
   const { resetClaim } = useAccountActions();
-  const requestConfirmation = useConfirmation();
-  const showSnackbar = useSnackbar();
   // An "already owned" record has no giver.
   const { giverName } = claim;
   const resetLabel = giverName ? t('claims.resetGift', { name: giverName }) : t('claims.resetOwned');
@@ -24,19 +20,18 @@ const ClaimRow = ({ item, claim }) => {
     ? formatMoney(claim.amount, item.currency, { isCompact: true })
     : t('common:item.quantity', { count: claim.quantity });
 
-  const reset = useOnlineAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const reset = useConfirmedOnlineAction({
+    question: {
       title: t(giverName ? 'claims.resetGiftTitle' : 'claims.resetOwnedTitle', { name: giverName }),
       message: t(claim.amount ? 'claims.resetPledgeMessage' : 'claims.resetMessage', {
         name: item.name,
         share,
       }),
-      confirmLabel: t('claims.reset'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await resetClaim(item.registryId, claim.id);
-    showSnackbar(t('claims.resetDone'));
+      confirmLabel: t('claims.resetConfirm'),
+      cancelLabel: t('claims.resetCancel'),
+    },
+    action: () => resetClaim(item.registryId, claim.id),
+    successMessage: t('claims.resetDone'),
   });
 
   return (
@@ -60,7 +55,7 @@ const ClaimRow = ({ item, claim }) => {
             label={t('claims.reset')}
             aria-label={resetLabel}
             isDisabled={!reset.isOnline || reset.isRunning}
-            onPress={() => reset.run()}
+            onPress={reset.run}
             style={styles.resetButton}
           />
         </View>

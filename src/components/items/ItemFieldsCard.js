@@ -1,23 +1,20 @@
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ITEM_CATEGORIES, MAX_LENGTHS, QUANTITY_RANGE } from '../../api/generated/limits';
+import { ITEM_CATEGORIES, MAX_LENGTHS } from '../../api/generated/limits';
 import { spacing } from '../../constants/theme';
 import { createTextValidator } from '../../utils/validation';
 import Card from '../Card';
 import ChoiceChips from '../ChoiceChips';
 import FieldFrame from '../FieldFrame';
 import FormField from '../FormField';
-import QuantityStepper from '../QuantityStepper';
 import PhotoField from './PhotoField';
 
-/** `children` are the price fields. */
+/** `children` are the price and quantity fields. */
 const ItemFieldsCard = ({ item, children }) => {
   const { t } = useTranslation('items');
   const { control, setFocus } = useFormContext();
-  const { field: quantity } = useController({ name: 'quantityWanted' });
   const { field: category } = useController({ name: 'category' });
-  const isGroupGift = useWatch({ name: 'isGroupGift' });
 
   return (
     <Card>
@@ -39,14 +36,6 @@ const ItemFieldsCard = ({ item, children }) => {
         />
       </View>
       {children}
-      {!isGroupGift && (
-        <QuantityStepper
-          {...QUANTITY_RANGE}
-          label={t('editor.quantity')}
-          value={quantity.value}
-          onChange={quantity.onChange}
-        />
-      )}
       <FieldFrame label={t('editor.category')} style={styles.category}>
         <ChoiceChips
           label={t('editor.category')}

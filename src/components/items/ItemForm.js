@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useItemSave } from '../../hooks/useItemSave';
 import { useProductFetch } from '../../hooks/useProductFetch';
+import { useSingleSubmit } from '../../hooks/useSingleSubmit';
 import { getDefaultCurrency } from '../../store/createEditActions';
 import { getGroupGiftLock, toFormValues } from '../../utils/itemForm';
 import { parseLink } from '../../utils/productLinks';
@@ -19,6 +20,7 @@ import ItemFieldsCard from './ItemFieldsCard';
 import ItemOptions from './ItemOptions';
 import PriceFields from './PriceFields';
 import ProductLinkCard from './ProductLinkCard';
+import QuantityField from './QuantityField';
 
 /** Edits `item`, or else adds an item from `sharedText`, from `prefill` or from nothing. */
 const ItemForm = ({ registry, item, sharedText, prefill, checklistEntryId, onAddAnother }) => {
@@ -37,11 +39,7 @@ const ItemForm = ({ registry, item, sharedText, prefill, checklistEntryId, onAdd
   const productFetch = useProductFetch(form, { defaultName: prefill?.name, lockedCurrency });
 
   // Taken once, so that the saved item is not reported as its own duplicate while the screen closes.
-  const [initialItems] = useState(registry.items);
-  const otherItems = useMemo(
-    () => initialItems.filter(({ id }) => id !== item?.id),
-    [initialItems, item?.id],
-  );
+  const [otherItems] = useState(() => registry.items.filter(({ id }) => id !== item?.id));
 
   const importSharedText = useEffectEvent((text) => {
     const link = parseLink(text);
@@ -52,16 +50,18 @@ const ItemForm = ({ registry, item, sharedText, prefill, checklistEntryId, onAdd
     if (sharedText) importSharedText(sharedText);
   }, [sharedText]);
 
-  const createSubmitHandler = (onSaved) =>
-    form.handleSubmit(async (values) => {
-      if (!(await saveItem(values))) return;
-      Keyboard.dismiss();
-      onSaved();
-    });
+  const saveAndLeave = async (values, leaveForm) => {
+    if (!(await saveItem(values))) return false;
+    Keyboard.dismiss();
+    leaveForm();
+    return true;
+  };
   const closeEditor = () => {
     allowLeaving();
     navigation.goBack();
   };
+  const handleSave = useSingleSubmit(form, (values) => saveAndLeave(values, closeEditor));
+  const handleSaveAndAddAnother = useSingleSubmit(form, (values) => saveAndLeave(values, onAddAnother));
 
   const footer = (
     <View style={styles.footer}>
@@ -70,15 +70,11 @@ const ItemForm = ({ registry, item, sharedText, prefill, checklistEntryId, onAdd
           variant="tonal"
           isCompact
           label={t('editor.saveAndAddAnother')}
-          onPress={createSubmitHandler(onAddAnother)}
+          onPress={handleSaveAndAddAnother}
           style={styles.secondaryButton}
         />
       )}
-      <AppButton
-        label={t('common:save')}
-        onPress={createSubmitHandler(closeEditor)}
-        style={styles.primaryButton}
-      />
+      <AppButton label={t('common:save')} onPress={handleSave} style={styles.primaryButton} />
     </View>
   );
 
@@ -89,6 +85,7 @@ const ItemForm = ({ registry, item, sharedText, prefill, checklistEntryId, onAdd
         <ProductLinkCard otherItems={otherItems} productFetch={productFetch} />
         <ItemFieldsCard item={item}>
           <PriceFields lock={lock} lockedCurrency={lockedCurrency} productFetch={productFetch} />
+          <QuantityField isModeLocked={Boolean(lock)} />
         </ItemFieldsCard>
         <ItemOptions registry={registry} item={item} lock={lock} />
       </FormContent>

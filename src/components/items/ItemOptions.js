@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { colors, spacing } from '../../constants/theme';
-import { shouldSuggestGroupGift } from '../../utils/itemForm';
 import Notice from '../Notice';
 import RowGroup from '../RowGroup';
 import SettingsRow from '../SettingsRow';
@@ -16,54 +15,38 @@ function getGroupGiftDescriptionKey({ isGroupGift, price }, lock) {
   return isGroupGift && price.trim() === '' ? 'options.openFund' : 'options.groupGift';
 }
 
-/** "More options", open from the start if `item` uses one. `lock` is the result of `getGroupGiftLock`. */
+/** "More options", expanded by default while an option is on. `lock` is the result of `getGroupGiftLock`. */
 const ItemOptions = ({ registry, item, lock }) => {
   const { t } = useTranslation('items');
   const navigation = useNavigation();
   const { setValue } = useFormContext();
   const values = useWatch();
-  const [isExpanded, setIsExpanded] = useState(
-    values.isMustHave || values.acceptsSecondHand || values.isGroupGift,
-  );
+  const [expansionChoice, setExpansionChoice] = useState(null);
+  const isExpanded = expansionChoice ?? (values.isMustHave || values.acceptsSecondHand || values.isGroupGift);
   // A change made before the lock began can still be undone.
   const activeLock = values.isGroupGift === item?.isGroupGift ? lock : null;
 
   const getSwitchProps = (name) => ({
     isOn: values[name],
-    onChange: (isOn) => setValue(name, isOn, { shouldDirty: true }),
+    onChange(isOn) {
+      setExpansionChoice(true);
+      setValue(name, isOn, { shouldDirty: true });
+    },
   });
-  const handleAcceptSuggestion = () => {
-    setValue('isGroupGift', true, { shouldDirty: true });
-    setIsExpanded(true);
-  };
 
   return (
     <RowGroup>
-      <View>
-        <SettingsRow
-          icon="tune-variant"
-          title={t('options.title')}
-          description={isExpanded ? undefined : t('options.summary')}
-          aria-expanded={isExpanded}
-          hasChevron={false}
-          accessory={
-            <Icon
-              source={isExpanded ? 'chevron-up' : 'chevron-down'}
-              size={22}
-              color={colors.secondaryText}
-            />
-          }
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-        {!lock && shouldSuggestGroupGift(values) && (
-          <Notice
-            icon="account-multiple"
-            message={t('options.suggestion')}
-            action={{ label: t('options.acceptSuggestion'), onPress: handleAcceptSuggestion }}
-            style={styles.notice}
-          />
-        )}
-      </View>
+      <SettingsRow
+        icon="tune-variant"
+        title={t('options.title')}
+        description={isExpanded ? undefined : t('options.summary')}
+        aria-expanded={isExpanded}
+        hasChevron={false}
+        accessory={
+          <Icon source={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} color={colors.secondaryText} />
+        }
+        onPress={() => setExpansionChoice(!isExpanded)}
+      />
       {isExpanded && (
         <SwitchRow
           {...getSwitchProps('isMustHave')}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getRemainingAmount, isOpenFund } from '../../utils/giftRecord';
 import { getShopHost } from '../../utils/productLinks';
 import AppButton from '../AppButton';
 import AppText from '../AppText';
@@ -13,19 +14,22 @@ import ItemPhoto from '../ItemPhoto';
 import ItemPrice from '../ItemPrice';
 import ProgressBar from '../ProgressBar';
 
-const GroupGiftProgress = ({ item: { amountPledged, price, currency } }) => {
+const GroupGiftProgress = ({ item }) => {
   const { t } = useTranslation('items');
   const { formatMoney } = useFormatters();
-  const formatAmount = (amount) => formatMoney(amount, currency, { isCompact: true });
-  const label = t('detail.progress', { pledged: formatAmount(amountPledged), price: formatAmount(price) });
+  const formatAmount = (amount) => formatMoney(amount, item.currency, { isCompact: true });
+  const label = t('detail.progress', {
+    pledged: formatAmount(item.amountPledged),
+    price: formatAmount(item.price),
+  });
+  const remainingAmount = getRemainingAmount(item);
 
   return (
     <View style={styles.progress}>
-      <ProgressBar value={amountPledged} max={price} label={label} />
+      <ProgressBar value={item.amountPledged} max={item.price} label={label} />
       <AppText variant="caption" color="secondaryText">
         {label}
-        {amountPledged < price &&
-          ` · ${t('detail.remaining', { amount: formatAmount(price - amountPledged) })}`}
+        {remainingAmount > 0 && ` · ${t('detail.remaining', { amount: formatAmount(remainingAmount) })}`}
       </AppText>
     </View>
   );
@@ -56,7 +60,7 @@ const ItemSummaryCard = ({ item }) => {
       </View>
       <ItemPrice item={item} isLarge />
       {item.isGroupGift && item.price > 0 && item.claims && <GroupGiftProgress item={item} />}
-      {item.isGroupGift && !item.price && <AppText color="secondaryText">{t('options.openFund')}</AppText>}
+      {isOpenFund(item) && <AppText color="secondaryText">{t('options.openFund')}</AppText>}
       {item.note && <AppText color="secondaryText">{item.note}</AppText>}
       {item.sourceUrl && (
         <AppButton variant="tonal" icon="open-in-new" label={t('detail.goToShop')} onPress={handleOpenShop} />

@@ -5,7 +5,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatAmountInput } from '../../utils/money';
 import { createAmountValidator } from '../../utils/validation';
 import AppText from '../AppText';
 import FormField from '../FormField';
@@ -69,7 +68,6 @@ const PriceFields = ({ lock, lockedCurrency, productFetch: { suggestedPriceValue
           {...amountProps}
           name="price"
           label={t('editor.price')}
-          placeholder={formatAmountInput(0, currency, locale)}
           accessory={
             <CurrencyButton currency={currency} isLocked={isCurrencyLocked} onPress={handleOpenCurrencies} />
           }
