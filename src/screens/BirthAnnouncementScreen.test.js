@@ -82,7 +82,7 @@ describe('Birth announcement', () => {
     await renderAnnouncement({}, { datePicker: { Picker } });
 
     await press(/^Date of birth/);
-    await press('Next week');
+    await press(/next week/i);
     await press('Announce the birth');
 
     expect(await screen.findByText('Choose today or an earlier date.')).toBeOnTheScreen();

@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import {
   createOwnedRegistry,
   renderRegistryScreen,
   waitForServerRegistry,
 } from '../../test/support/registryScreens';
-import { press, typeText } from '../../test/support/renderApp';
+import { press, renderApp, typeText } from '../../test/support/renderApp';
+import { createClaim } from '../../test/support/serverApi';
 
 async function renderRecordGift(items) {
   const { owner, registry } = await createOwnedRegistry();
@@ -73,6 +75,22 @@ describe('Record a gift', () => {
     await waitForServerRegistry(app, {
       items: [{ claims: [{ giverName: 'Papi', amount: null }] }, { claims: [] }],
     });
+  });
+
+  it('opens on the item that it was started from, and says if a guest gives it first', async () => {
+    // The registry is polled only while the app is active.
+    AppState.currentState = 'active';
+    const { owner, registry } = await createOwnedRegistry();
+    const item = await owner.createItem(registry);
+    await renderApp({ owner });
+    await press(/Baby Martin/);
+    await press(/^Folding bath/);
+    await press('Record a gift');
+    await screen.findByRole('radio', { name: 'Given by someone' });
+
+    await createClaim(registry, item);
+
+    expect(await screen.findByText('“Folding bath” has been given in full.')).toBeOnTheScreen();
   });
 
   it('searches a long list', async () => {
