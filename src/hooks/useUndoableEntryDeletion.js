@@ -43,6 +43,8 @@ export function useUndoableEntryDeletion() {
   const flushDeletion = useStableCallback(() => {
     if (!hiddenEntry) return;
     deferDeletion.flush();
+    // `flush` leaves the timer running.
+    deferDeletion.cancel();
     // Replaces the snackbar whose action would no longer work.
     showDeletion(hiddenEntry);
   });
