@@ -75,7 +75,7 @@ const ClaimRow = ({ item, claim }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
   content: { flex: 1, gap: 2 },
   header: { flexDirection: 'row', alignItems: 'flex-start' },
   resetButton: { marginRight: -spacing.md },

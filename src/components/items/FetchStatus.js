@@ -15,7 +15,7 @@ const StatusLine = ({ icon, color = 'secondaryText', message }) => (
 );
 
 /** `productFetch` is the result of `useProductFetch`. */
-const FetchStatus = ({ productFetch: { status, isOnline, skippedValues, applySkippedValues } }) => {
+const FetchStatus = ({ hasLink, productFetch: { status, isOnline, skippedValues, applySkippedValues } }) => {
   const { t } = useTranslation('items');
   if (status === 'fetching') return <StatusLine icon="timer-sand" message={t('link.fetching')} />;
   if (skippedValues) {
@@ -30,7 +30,7 @@ const FetchStatus = ({ productFetch: { status, isOnline, skippedValues, applySki
   if (status === 'found') return <StatusLine icon="check-circle" color="success" message={t('link.found')} />;
   if (!isOnline) return <StatusLine icon="cloud-off-outline" color="warning" message={t('link.offline')} />;
   if (status === 'unreadable') return <Notice tone="warning" message={t('link.unreadable')} />;
-  return <StatusLine icon="auto-fix" message={t('link.hint')} />;
+  return <StatusLine icon="auto-fix" message={t(hasLink ? 'link.fetchHint' : 'link.hint')} />;
 };
 
 const styles = StyleSheet.create({

@@ -38,7 +38,14 @@ const GroupGiftProgress = ({ item }) => {
 const ItemSummaryCard = ({ item }) => {
   const { t } = useTranslation('items');
   const showSnackbar = useSnackbar();
-  const origin = [t(`common:categories.${item.category}`), item.sourceUrl && getShopHost(item.sourceUrl)];
+  const captionParts = [
+    t(`common:categories.${item.category}`),
+    // The status chip of any other item shows its quantity.
+    item.status === 'given' &&
+      item.quantityWanted > 1 &&
+      t('common:item.quantity', { count: item.quantityWanted }),
+    item.sourceUrl && getShopHost(item.sourceUrl),
+  ];
 
   // `href` percent-encodes the URL, which the iOS browser requires.
   const handleOpenShop = () =>
@@ -55,7 +62,7 @@ const ItemSummaryCard = ({ item }) => {
           {item.name}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {origin.filter(Boolean).join(' · ')}
+          {captionParts.filter(Boolean).join(' · ')}
         </AppText>
       </View>
       <ItemPrice item={item} isLarge />

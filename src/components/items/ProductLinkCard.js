@@ -95,7 +95,7 @@ const ProductLinkCard = ({ otherItems, productFetch }) => {
           />
         </View>
       </FieldFrame>
-      {!error && <FetchStatus productFetch={productFetch} />}
+      {!error && <FetchStatus hasLink={value !== ''} productFetch={productFetch} />}
       {duplicateItem && (
         <Notice
           tone="warning"
