@@ -240,8 +240,18 @@ test('guest page, print and link preview', async ({ page }) => {
   await page.emulateMedia({ media: 'print' });
   await page.goto(registry.shareUrl);
   await page.screenshot({ path: 'screenshots/guest/print.png' });
-  await page.pdf({ path: 'screenshots/guest/print.pdf', format: 'A4' });
 
   await page.goto(`${registry.shareUrl}/preview.jpg`);
   await page.getByRole('img').screenshot({ path: 'screenshots/guest/link-preview.png' });
+});
+
+test('guest page, printed with photos', async ({ page }) => {
+  const demoOwner = await createDemoOwner();
+  const { registries } = await demoOwner.send('GET', '/registries');
+  await page.goto(registries[0].shareUrl);
+  await page.pdf({
+    path: 'screenshots/guest/print.pdf',
+    format: 'A4',
+    margin: { top: '1cm', right: '1cm', bottom: '1cm', left: '1cm' },
+  });
 });

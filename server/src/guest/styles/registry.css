@@ -148,9 +148,13 @@
     font-size: 1.65rem;
   }
 
-  /* No cut-off chip would show that the row scrolls. */
+  /* Narrower chips leave the next one in sight, which shows that the row scrolls. */
+  .chips .chip {
+    padding: 0 8px;
+  }
+
   .chips {
-    flex-wrap: wrap;
+    gap: 6px;
   }
 }
 
