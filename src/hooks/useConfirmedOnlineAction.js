@@ -7,9 +7,16 @@ export function useConfirmedOnlineAction({ question, action, successMessage }) {
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
 
-  return useOnlineAction(async () => {
-    if (!(await requestConfirmation({ ...question, isDestructive: true }))) return;
+  const onlineAction = useOnlineAction(async () => {
     await action();
     showSnackbar(successMessage);
   });
+
+  const run = async () => {
+    // Offline there is nothing to confirm: `onlineAction.run` only gives the reason.
+    if (onlineAction.isOnline && !(await requestConfirmation({ ...question, isDestructive: true }))) return;
+    await onlineAction.run();
+  };
+
+  return { ...onlineAction, run };
 }
