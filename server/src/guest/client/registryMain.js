@@ -18,10 +18,6 @@ function enhanceCountingForm(registryPage, messages) {
   });
 }
 
-function loadAllPhotos() {
-  for (const image of document.images) image.loading = 'eager';
-}
-
 const { path, counting } = document.getElementById('registry').dataset;
 const messages = createMessages();
 const registryPage = createRegistryPage(messages);
@@ -29,7 +25,6 @@ const registryPage = createRegistryPage(messages);
 startLiveUpdates(`${path}/events`, registryPage);
 enhanceFilters(registryPage);
 enhanceCountingForm(registryPage, messages);
-window.addEventListener('beforeprint', loadAllPhotos);
 
 // Before Safari 15.4 there is no <dialog>, and the sheets open as pages.
 if (window.HTMLDialogElement) {
