@@ -4,6 +4,10 @@ import { createInterface } from 'node:readline';
 
 const PRODUCTION_ENTRY_POINT = `${import.meta.dirname}/../src/index.js`;
 
+// The memory settings of `npm start`.
+const START_ENVIRONMENT = { MALLOC_ARENA_MAX: '2' };
+const START_ARGUMENTS = ['--max-old-space-size=512'];
+
 export const PROCESS_ENVIRONMENT = {
   HOST: '127.0.0.1',
   PORT: '0',
@@ -26,7 +30,11 @@ export async function startServerProcess(
   environment,
   { entryPoint = PRODUCTION_ENTRY_POINT, execArgv = [] } = {},
 ) {
-  const child = fork(entryPoint, { env: { ...PROCESS_ENVIRONMENT, ...environment }, execArgv, silent: true });
+  const child = fork(entryPoint, {
+    env: { ...START_ENVIRONMENT, ...PROCESS_ENVIRONMENT, ...environment },
+    execArgv: [...START_ARGUMENTS, ...execArgv],
+    silent: true,
+  });
   const closed = once(child, 'close');
   const outputLines = [];
 

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { getTranslator, LOCALES } from '../common/translations.js';
 
 // Stored entries refer to these keys, whose text is in `locales/*/checklist.json`: never rename or remove one.
@@ -101,5 +102,6 @@ export const DEFAULT_ENTRIES = Object.entries(TEMPLATE_KEYS_BY_CATEGORY).flatMap
   templateKeys.map((templateKey) => ({ category, templateKey })),
 );
 
-export const getTemplateLabels = (templateKey) =>
-  Object.fromEntries(LOCALES.map((locale) => [locale, getTranslator(locale, 'checklist')(templateKey)]));
+export const getTemplateLabels = memoize((templateKey) =>
+  Object.fromEntries(LOCALES.map((locale) => [locale, getTranslator(locale, 'checklist')(templateKey)])),
+);

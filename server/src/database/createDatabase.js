@@ -1,4 +1,5 @@
 import { connect } from 'node:net';
+import { callbackify } from 'node:util';
 import { camelCase, mapKeys, memoize, snakeCase } from 'es-toolkit';
 import knex from 'knex';
 
@@ -52,8 +53,7 @@ export function createKnexConfig(databaseUrl, { timeoutMs } = {}) {
       max: 10,
       // Closes an idle connection cleanly before its socket times out.
       ...(timeoutMs && { idleTimeoutMillis: Math.ceil(timeoutMs / 2) }),
-      afterCreate: (connection, done) =>
-        configureSession(connection.promise(), timeoutMs).then(() => done(), done),
+      afterCreate: callbackify((connection) => configureSession(connection.promise(), timeoutMs)),
     },
     acquireConnectionTimeout: timeoutMs,
     compileSqlOnError: false,

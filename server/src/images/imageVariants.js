@@ -11,6 +11,9 @@ export const UPLOAD_FORMATS = ['jpeg', 'png', 'webp'];
 // One limit for the process: a decode can take 200 MB, and holds one of libuv's four threads.
 const limitConcurrency = pLimit(2);
 
+// No image is read twice, so the cache of libvips would only keep memory.
+sharp.cache(false);
+
 export class InvalidImageError extends BadRequestError {
   constructor(message, cause) {
     super(message, { code: 'invalid_image', cause });
