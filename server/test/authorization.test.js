@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { parse } from 'yaml';
-import { API_SPEC_PATH } from '../src/common/apiSpec.js';
+import { listOperations } from '../dev/apiOperations.js';
 import { createGuest, createOwner, createRegistryWithItem, postClaim } from './support/clients.js';
 import { createCoOwner, createInvitee } from './support/coOwners.js';
 import { createSolidImage } from './support/photos.js';
@@ -53,14 +51,11 @@ const SESSION_ROUTES = [
 
 const RESOURCE_ROUTES = SESSION_ROUTES.filter(({ route }) => route.includes('{id}'));
 
-function listSpecSessionRoutes() {
-  const { paths, security } = parse(readFileSync(API_SPEC_PATH, 'utf8'));
-  return Object.entries(paths).flatMap(([path, pathItem]) =>
-    Object.entries(pathItem)
-      .filter(([, operation]) => operation.responses && (operation.security ?? security).length > 0)
-      .map(([method]) => `${method.toUpperCase()} ${path}`),
-  );
-}
+// An operation without `security` inherits the session requirement.
+const listSpecSessionRoutes = () =>
+  listOperations()
+    .filter(({ security }) => security?.length !== 0)
+    .map(({ route }) => route);
 
 async function createResources() {
   const { owner, registry, item } = await createRegistryWithItem(

@@ -9,30 +9,42 @@ import { listDevices, listPurchases, listViewCountsByUtcDate } from './exportRep
 import { serializeUser } from './userSerializer.js';
 
 async function exportRegistry(context, registry) {
-  return {
-    // The slug lets its holder claim gifts and read the delivery details, and an export can be forwarded.
-    ...omit(await loadRegistryResource(context, registry), ['shareSlug', 'shareUrl']),
+  const [resource, items, views] = await Promise.all([
+    loadRegistryResource(context, registry),
     // The export is the one response that ignores "keep the surprise". The app warns of it.
-    items: await loadItemResources(context, { ...registry, hideClaims: false }),
-    views: await listViewCountsByUtcDate(context.database, registry.id),
-  };
+    loadItemResources(context, { ...registry, hideClaims: false }),
+    listViewCountsByUtcDate(context.database, registry.id),
+  ]);
+  // The slug lets its holder claim gifts and read the delivery details, and an export can be forwarded.
+  return { ...omit(resource, ['shareSlug', 'shareUrl']), items, views };
+}
+
+/** One registry at a time, so that an account with many does not take the whole connection pool. */
+async function exportRegistries(context, userId) {
+  const registries = [];
+  for (const registry of await listOwnedRegistries(context.database, userId)) {
+    registries.push(await exportRegistry(context, registry));
+  }
+  return registries;
 }
 
 /** Returns all of the user's data, without tokens, hashes or slugs. */
 export async function exportAccount(context, user) {
   const { database, clock } = context;
-  const registries = [];
-  for (const registry of await listOwnedRegistries(database, user.id)) {
-    registries.push(await exportRegistry(context, registry));
-  }
-  const entries = await loadChecklist(context, user.id);
+  const [registries, entries, invitations, purchases, devices] = await Promise.all([
+    exportRegistries(context, user.id),
+    loadChecklist(context, user.id),
+    listInvitationsTo(database, user.email),
+    listPurchases(database, user.id),
+    listDevices(database, user.id),
+  ]);
   return {
     exportedAt: clock.now().toISOString(),
     user: serializeUser(context, user),
     registries,
     checklist: entries.map((entry) => serializeChecklistEntry(entry, user.locale)),
-    invitations: await listInvitationsTo(database, user.email),
-    purchases: await listPurchases(database, user.id),
-    devices: await listDevices(database, user.id),
+    invitations,
+    purchases,
+    devices,
   };
 }

@@ -13,8 +13,7 @@ export function serializeGuestClaim(claim) {
 }
 
 export function serializeOwnerClaim(claim) {
-  return {
-    ...serializeGuestClaim(claim),
+  return Object.assign(serializeGuestClaim(claim), {
     registryId: claim.registryId,
     source: claim.source,
     // Differs per registry, so that owners cannot match guests across registries.
@@ -22,5 +21,5 @@ export function serializeOwnerClaim(claim) {
     contact: claim.contact,
     isReceived: Boolean(claim.isReceived),
     isThanked: Boolean(claim.isThanked),
-  };
+  });
 }
