@@ -50,6 +50,7 @@ defineScreenshots('add item', async ({ page, t, locale, capture }) => {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, t('items:photoPicker.library')).click();
   await (await fileChooser).setFiles(require.resolve('../../assets/icon.png'));
+  await getButton(page, t('items:editor.changePhoto')).locator('img[src^="blob:"]').waitFor();
   await capture('item-editor-own-photo');
 
   await getButton(page, t('items:currency.button', { currency: 'EUR' })).click();

@@ -77,6 +77,7 @@ export function useProductFetch(form, { defaultName = '', lockedCurrency }) {
   /** @param {{ url: string, surroundingText: string }} link */
   const fetchLink = async (link) => {
     cancelFetch();
+    form.clearErrors('name');
     form.setValue('sourceUrl', link.url, { shouldDirty: true, shouldValidate: true });
     if (!isOnline) {
       prefillForm(link, UNREADABLE_PRODUCT);
