@@ -51,6 +51,7 @@ export function createTestServices(settingOverrides) {
     push: createFakePush(settings),
     shareIntent: createFakeShareIntent(),
     shareSheet: { shareText: jest.fn(async () => true) },
+    signedOutTokenStore: createMemoryTokenStore(),
     tokenStore: createMemoryTokenStore(),
   };
   return { services, settings };
