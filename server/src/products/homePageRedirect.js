@@ -9,5 +9,9 @@ function isHomePage(url) {
 }
 
 /** Shops answer a dead product link with their home page, whose featured product is not the one asked for. */
-export const isHomePageRedirect = (requestedUrl, finalUrl) =>
-  isHomePage(finalUrl) && new URL(requestedUrl).pathname !== new URL(finalUrl).pathname;
+export function isHomePageRedirect(requestedUrl, finalUrl) {
+  // A short link such as `/ab` also matches HOME_PATH, so the paths are compared too.
+  const wasHomePageRequested =
+    isHomePage(requestedUrl) && new URL(requestedUrl).pathname === new URL(finalUrl).pathname;
+  return isHomePage(finalUrl) && !wasHomePageRequested;
+}

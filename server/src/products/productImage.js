@@ -1,17 +1,19 @@
 import { compact } from 'es-toolkit';
+import { SCHEMAS } from '../common/apiSpec.js';
 import { isHttpUrl } from '../common/httpUrl.js';
 
-const MAX_URL_LENGTH = 2048;
+const MAX_URL_LENGTH = SCHEMAS.Url.maxLength;
 const MIN_WIDTH_PIXELS = 300;
 const ICON_PATH = /\.(svg|ico)$/i;
-const STAND_IN_WORD = /logo|favicon|placeholder/i;
+const GENERIC_IMAGE_WORD = /logo|favicon|placeholder/i;
 // `?width=80`, `?imwidth=103`, `photo_100x100.jpg`
 const WIDTH_IN_URL = /[?&](?:w|sw|wid|(?:im)?width)=(\d+)|[_-](\d{2,3})x\d*\.\w+(?:\?|$)/i;
 
 /** A file called `logo.png` is the shop's, unless the product is a "Logo bodysuit". */
 function isPhotoUrl({ href, pathname }, name) {
-  const isStandIn = STAND_IN_WORD.test(pathname.split('/').at(-1)) && !STAND_IN_WORD.test(name);
-  return isHttpUrl(href) && href.length <= MAX_URL_LENGTH && !ICON_PATH.test(pathname) && !isStandIn;
+  const isGenericImage =
+    GENERIC_IMAGE_WORD.test(pathname.split('/').at(-1)) && !GENERIC_IMAGE_WORD.test(name);
+  return isHttpUrl(href) && href.length <= MAX_URL_LENGTH && !ICON_PATH.test(pathname) && !isGenericImage;
 }
 
 function isThumbnailUrl({ href }) {
@@ -20,7 +22,7 @@ function isThumbnailUrl({ href }) {
 }
 
 /**
- * Returns the first photo of `results` as an absolute URL. A thumbnail gives way to a larger photo.
+ * Returns the first photo of `results` as an absolute URL. A thumbnail is used only if there is no larger photo.
  *
  * @param {import('./extractProductInfo.js').SourceResult[]} results
  */

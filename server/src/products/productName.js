@@ -1,20 +1,21 @@
+import { SCHEMAS } from '../common/apiSpec.js';
 import { computeWordCoverage, splitWords, toPlainText } from './text.js';
 
-const MAX_NAME_LENGTH = 120;
+const MAX_NAME_LENGTH = SCHEMAS.ItemName.maxLength;
 const MIN_HEADING_COVERAGE = 0.75;
 // The capture group makes `split` keep the separators, at odd indexes.
 const SEPARATOR = /( ?[|｜] ?| [-–—•·»›:]+ |: )/;
 
-const toKey = (text) => splitWords(text).join('');
+const toComparisonKey = (text) => splitWords(text).join('');
 
 /** True for `Vertbaudet` and for `www.vertbaudet.fr`. */
 export function isShopName(text, shopNames) {
-  const key = toKey(text.replace(/^www\.|(\.[a-z]{2,3}){1,2}$/gi, ''));
-  return shopNames.some((shopName) => [key, toKey(text)].includes(toKey(shopName)));
+  const key = toComparisonKey(text.replace(/^www\.|(\.[a-z]{2,3}){1,2}$/gi, ''));
+  return shopNames.some((shopName) => [key, toComparisonKey(text)].includes(toComparisonKey(shopName)));
 }
 
 const mentionsShop = (text, shopNames) =>
-  shopNames.map(toKey).some((key) => key.length > 2 && toKey(text).includes(key));
+  shopNames.map(toComparisonKey).some((key) => key.length > 2 && toComparisonKey(text).includes(key));
 
 export const splitSegments = (text) => text.split(SEPARATOR).filter((_part, index) => index % 2 === 0);
 
@@ -36,7 +37,7 @@ export const cleanName = (name, { shopNames }) =>
 
 /**
  * Cleans a page title. Titles are written for search engines ("Buy … online | Shop"), so one that contains the
- * product heading gives way to it.
+ * product heading is replaced by that heading.
  */
 export function cleanTitle(title, { shopNames, titles, getHeading }) {
   const text = toPlainText(title);

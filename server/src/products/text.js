@@ -1,17 +1,18 @@
 import { load } from 'cheerio/slim';
 import { intersection, uniq } from 'es-toolkit';
 
-/** Also removes control characters, soft hyphens and zero-width spaces. */
+/** Also removes control characters, soft hyphens, zero-width spaces, and lone surrogates, which the API refuses. */
 export const normalizeWhitespace = (text) =>
   text
     .replace(/[\s\p{Cc}]+/gu, ' ')
-    .replace(/[\u00ad\u200b\u200e\u200f]/g, '')
+    .replace(/[\u00ad\u200b\u200e\u200f\p{Cs}]/gu, '')
     .trim();
 
 // Shops leave these in names. Other text in angle brackets, an unpaired `<b>` included, belongs to the name.
 const FORMATTING_MARKUP = /<br ?\/?>|<(b|em|i|p|small|span|strong|sub|sup)(?:\s[^<>]*)?>(.*?)<\/\1>/gi;
 
-const decodeEntities = (text) => (text.includes('&') ? load(text.replaceAll('<', '&lt;')).text() : text);
+// HTML also decodes some entities without their semicolon, which would read `Four&micro-ondes` as `Fourµ-ondes`.
+const decodeEntities = (text) => text.replace(/&#?\w+;/g, (entity) => load(entity).text());
 
 /** Decodes twice, since templates often escape text that is already escaped. */
 export const toPlainText = (text) =>

@@ -20,25 +20,29 @@ export function getTextLines(root, isExcluded = () => false) {
   const lines = [];
   let currentLine = null;
 
-  function visit(node) {
+  function visitNode(node) {
     if (node.type === 'text' && /\S/.test(node.data)) {
       const text = node.data.replace(/\s+/g, ' ').trim();
-      if (currentLine) currentLine.text += `\t${text}`;
-      else lines.push((currentLine = { text, element: node.parent }));
+      if (currentLine) {
+        currentLine.text += `\t${text}`;
+      } else {
+        currentLine = { text, element: node.parent };
+        lines.push(currentLine);
+      }
     }
     if (!node.attribs || !isRendered(node) || isExcluded(node)) return;
 
     const isBlock = !INLINE_TAGS.has(node.name);
     if (isBlock) currentLine = null;
-    node.children.forEach(visit);
+    node.children.forEach(visitNode);
     if (isBlock) currentLine = null;
   }
 
-  root.children.forEach(visit);
+  root.children.forEach(visitNode);
   return lines;
 }
 
-export const getRenderedText = (element, isExcluded) =>
-  getTextLines(element, isExcluded)
+export const getRenderedText = (element) =>
+  getTextLines(element)
     .map(({ text }) => text.replaceAll('\t', ' '))
     .join(' ');

@@ -38,6 +38,8 @@ describe('name', () => {
     ['  Oak\n cot<br>60&nbsp;cm ', 'Oak cot 60 cm'],
     ['L\'écran 2.5" & <b>', 'L\'écran 2.5" & <b>'],
     ['Body <3 mois & R&D 👶', 'Body <3 mois & R&D 👶'],
+    ['Assiette four&micro-ondes', 'Assiette four&micro-ondes'],
+    ['Oak cot \ud83d', 'Oak cot'],
   ])('%j becomes %j', (name, expectedName) => {
     expect(extractFromProduct({ name }).name).toBe(expectedName);
   });

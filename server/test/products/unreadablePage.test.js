@@ -46,6 +46,16 @@ describe('isHomePageRedirect', () => {
     expect(isHomePageRedirect('https://shop.example/p/7', `https://shop.example${path}`)).toBe(expected);
   });
 
+  it.each([
+    ['/?p=7', '/'],
+    ['/index.php?id_product=7', '/index.php'],
+    ['/ab', '/'],
+  ])('is true for a redirect from %s to %s', (requestedPath, finalPath) => {
+    const origin = 'https://shop.example';
+
+    expect(isHomePageRedirect(origin + requestedPath, origin + finalPath)).toBe(true);
+  });
+
   it('is false when the user gave the home page', () => {
     expect(isHomePageRedirect('http://shop.example', 'https://www.shop.example/')).toBe(false);
   });

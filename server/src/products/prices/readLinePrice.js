@@ -6,7 +6,6 @@ import { readDisplayedPrice } from './readPrice.js';
 const MAX_LINE_LENGTH = 100;
 
 // Words that describe an amount as something other than the current price, in English, French, German and Spanish.
-
 const WORDS_BEFORE = [
   // A former or recommended price
   'was|rrp|msrp|uvp|(list|original|retail|old) price|compare at|originally|au lieu de|avant|ancien prix',

@@ -13,8 +13,8 @@ const normalizeKeys = (_key, value) =>
 /** Templates leave raw line breaks, trailing commas and unescaped quotes. A block beyond repair gives null. */
 function parseBlock(text) {
   const json = text.replace(WRAPPER, '');
-  const parse = (source) => JSON.parse(source, normalizeKeys);
-  return attempt(() => parse(json))[1] ?? attempt(() => parse(jsonrepair(json)))[1];
+  const parseJson = (source) => JSON.parse(source, normalizeKeys);
+  return attempt(() => parseJson(json))[1] ?? attempt(() => parseJson(jsonrepair(json)))[1];
 }
 
 /** Replaces each `{ "@id": … }` property value of a top-level node with the top-level node that it names. */

@@ -58,7 +58,7 @@ const excludesTax = (offer) =>
     ({ valueAddedTaxIncluded }) => String(valueAddedTaxIncluded) === 'false',
   );
 
-function describeOffer({ product, variant, offer }, page) {
+function toOfferCandidate({ product, variant, offer }, page) {
   const price = readOfferPrice(offer, page);
   const variantScore = variant === product ? SAME_PATH_SCORE : computeUrlScore(variant, page);
   return {
@@ -77,7 +77,7 @@ function describeOffer({ product, variant, offer }, page) {
 export function readOffers(product, page) {
   const offers = [product, ...getNodes(product.hasVariant)]
     .flatMap((variant) =>
-      listOffers(variant).map((offer) => describeOffer({ product, variant, offer }, page)),
+      listOffers(variant).map((offer) => toOfferCandidate({ product, variant, offer }, page)),
     )
     .filter(({ price }) => price);
   const rankedOffers = orderBy(offers, ['urlScore', 'isAvailable', 'hasLocalCurrency'], ['desc']);
