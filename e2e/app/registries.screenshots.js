@@ -1,18 +1,9 @@
 const { createDemoOwner, createOwner } = require('../../test/support/serverApi');
 const { openApp, setDevSettings } = require('../support/appPreview');
+const { clickMenuItem, openRegistry, scrollToEnd } = require('../support/registryNavigation');
 const { createLongText, defineScreenshots } = require('../support/screenshots');
 
 const getButton = (page, name) => page.getByRole('button', { name }).last();
-
-async function selectMenuAction(page, t, key) {
-  await getButton(page, t('common:moreActions')).click();
-  await page.getByRole('menuitem', { name: t(`registries:menu.${key}`) }).click();
-}
-
-async function scrollDown(page, distance = 2000) {
-  await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, distance);
-}
 
 /** A demo owner and their active registry, with texts of the maximum length if `hasLongTexts`. */
 async function createDemoRegistry({ locale, hasLongTexts }) {
@@ -44,7 +35,7 @@ defineScreenshots('first registry', async ({ page, t, locale, hasLongTexts, capt
     .getByLabel(t('registries:editor.title.label'), { exact: true })
     .fill(hasLongTexts ? createLongText(80) : 'Martin');
   await getButton(page, t('registries:editor.giftSection.title')).click();
-  await scrollDown(page);
+  await scrollToEnd(page);
   await capture('registry-editor-gift-fields');
 
   await getButton(page, t('registries:editor.create')).click();
@@ -61,10 +52,9 @@ defineScreenshots('registry detail', async ({ page, t, locale, hasLongTexts, cap
   await page.getByText(registry.title, { exact: true }).waitFor();
   await capture('registries');
 
-  await page.getByText(registry.title, { exact: true }).click();
+  await openRegistry(page, registry);
   await capture('registry-detail');
 
-  await scrollDown(page, 400);
   await getButton(page, t('registries:move.label', { name: registry.items[2].name })).click();
   await capture('registry-detail-move');
   await page.getByRole('menuitem', { name: t('registries:move.top') }).click();
@@ -91,8 +81,8 @@ defineScreenshots('registry detail', async ({ page, t, locale, hasLongTexts, cap
 defineScreenshots('archived registry', async ({ page, t, locale, hasLongTexts, capture }) => {
   const { owner, registry } = await createDemoRegistry({ locale, hasLongTexts });
   await openApp(page, { owner });
-  await page.getByText(registry.title, { exact: true }).click();
-  await selectMenuAction(page, t, 'archive');
+  await openRegistry(page, registry);
+  await clickMenuItem(page, t, t('registries:menu.archive'));
   await capture('registry-archive-confirmation');
 
   await getButton(page, t('registries:archive.confirm')).click();
@@ -101,7 +91,7 @@ defineScreenshots('archived registry', async ({ page, t, locale, hasLongTexts, c
   await getButton(page, registry.title).click();
   await capture('registry-detail-archived');
 
-  await selectMenuAction(page, t, 'delete');
+  await clickMenuItem(page, t, t('registries:menu.delete'));
   await capture('registry-delete-confirmation');
 });
 

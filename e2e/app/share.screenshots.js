@@ -22,7 +22,7 @@ defineScreenshots('share', async ({ page, t, locale, capture }) => {
   const registry = registries.find(({ status }) => status === 'active');
   await owner.send('PATCH', `/registries/${registry.id}`, {
     hideClaims: true,
-    babyName: 'Lou',
+    babyName: 'Poussin',
     showBabyName: true,
   });
   await openApp(page, { owner });
@@ -75,7 +75,7 @@ defineScreenshots('co-owner', async (context) => {
 
   const coOwner = await addCoOwner(owner, registry);
   await coOwner.send('PATCH', '/account', {
-    displayName: context.hasLongTexts ? createLongText(60) : 'Camille',
+    displayName: context.hasLongTexts ? createLongText(60) : 'Papa',
   });
   await clickButton(page, t('share:coOwner.remove.action'));
   await capture('co-owner-remove');
@@ -94,7 +94,7 @@ defineScreenshots('birth announcement', async (context) => {
 
   await page
     .getByRole('textbox', { name: t('share:birth.babyName') })
-    .fill(hasLongTexts ? createLongText(60) : 'Lou');
+    .fill(hasLongTexts ? createLongText(60) : 'Poussin');
   await page.getByRole('switch', { name: t('share:birth.showBabyName') }).click();
   await page.getByLabel(t('share:birth.message')).fill(hasLongTexts ? createLongText(500) : '3,4 kg, 50 cm');
   await clickButton(page, t('share:birth.addPhoto'));

@@ -65,7 +65,7 @@ defineScreenshots('sync banner', async ({ page, t, locale, capture }) => {
 defineScreenshots('sync issues', async ({ page, t, locale, hasLongTexts, capture }) => {
   const owner = await createOwner({ locale });
   const registry = await owner.createRegistry();
-  const title = hasLongTexts ? createLongText(80) : 'Léo & Mia';
+  const title = hasLongTexts ? createLongText(80) : 'Baby shower';
   const note = hasLongTexts ? createLongText(500) : '0–6 mois, en bleu';
   const secondRegistry = createMutation('createRegistry', title, { fields: { title } });
   await openWithQueue(page, { owner, registry }, [

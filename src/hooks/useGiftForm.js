@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../context/SnackbarContext';
@@ -33,11 +32,8 @@ export function useGiftForm(item) {
   });
 
   // Only the giver's name carries over to another item.
-  const { getValues, reset } = form;
-  const resetItemValues = useCallback(
-    () => reset({ ...DEFAULT_VALUES, giverName: getValues('giverName') }, { keepDefaultValues: true }),
-    [getValues, reset],
-  );
+  const resetItemValues = () =>
+    form.reset({ ...DEFAULT_VALUES, giverName: form.getValues('giverName') }, { keepDefaultValues: true });
 
   return {
     control: form.control,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import BirthForm from '../components/birth/BirthForm';
 import MissingScreen from '../components/MissingScreen';
 import ScreenHeader from '../components/ScreenHeader';
 import ScreenLayout from '../components/ScreenLayout';
-import BirthForm from '../components/share/BirthForm';
 import { useRegistry } from '../hooks/useAccount';
 
 const BirthAnnouncementScreen = ({ route }) => {

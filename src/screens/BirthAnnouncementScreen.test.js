@@ -37,7 +37,7 @@ describe('Birth announcement', () => {
   it('queues the announcement and its photo offline', async () => {
     const app = await renderAnnouncement();
     await app.setOffline(true);
-    await typeText('Baby’s name', 'Lou');
+    await typeText('Baby’s name', 'Sprout');
     await typeText('Message to your guests', 'Hello, world');
     await choosePhoto();
 
@@ -49,7 +49,7 @@ describe('Birth announcement', () => {
       birthDate: expect.any(String),
       birthMessage: 'Hello, world',
       birthPhotoId: expect.any(String),
-      babyName: 'Lou',
+      babyName: 'Sprout',
       showBabyName: false,
     });
   });
@@ -67,12 +67,12 @@ describe('Birth announcement', () => {
   });
 
   it('previews the name only when guests will see it', async () => {
-    await renderAnnouncement({ babyName: 'Lou' });
+    await renderAnnouncement({ babyName: 'Sprout' });
     await screen.findByText('Baby is here!');
 
     await press('Show the name to guests', 'switch');
 
-    expect(await screen.findByText('Welcome, Lou!')).toBeOnTheScreen();
+    expect(await screen.findByText('Welcome, Sprout!')).toBeOnTheScreen();
   });
 
   it('refuses a date in the future', async () => {
@@ -100,12 +100,16 @@ describe('Birth announcement', () => {
 
   it('saves an edit without overwriting a field that changed meanwhile', async () => {
     const app = await renderAnnouncement(ANNOUNCEMENT);
-    await typeText('Baby’s name', 'Lou');
+    await typeText('Baby’s name', 'Sprout');
     await app.owner.send('PATCH', `/registries/${app.registry.id}`, { birthMessage: 'From the co-owner' });
 
     await press('Save');
 
-    await waitForServerRegistry(app, { ...ANNOUNCEMENT, babyName: 'Lou', birthMessage: 'From the co-owner' });
+    await waitForServerRegistry(app, {
+      ...ANNOUNCEMENT,
+      babyName: 'Sprout',
+      birthMessage: 'From the co-owner',
+    });
   });
 
   it('queues the withdrawal offline', async () => {

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import CoOwnerRemovalButton from '../components/coOwner/CoOwnerRemovalButton';
+import InvitationForm from '../components/coOwner/InvitationForm';
+import OwnerList from '../components/coOwner/OwnerList';
 import EmptyView from '../components/EmptyView';
 import FormContent from '../components/FormContent';
 import MissingScreen from '../components/MissingScreen';
 import Notice from '../components/Notice';
 import ScreenHeader from '../components/ScreenHeader';
 import ScreenLayout from '../components/ScreenLayout';
-import CoOwnerRemovalButton from '../components/share/CoOwnerRemovalButton';
-import InvitationForm from '../components/share/InvitationForm';
-import OwnerList from '../components/share/OwnerList';
-import { getOwnerName } from '../components/share/OwnerRow';
 import { useAccountActions, useAccountState } from '../hooks/useAccount';
 import { useLiveRegistry } from '../hooks/useLiveRegistry';
 import { openRegistryScreen } from '../navigation/openScreen';
+import { getOwnerName } from '../utils/registries';
 
 const CoOwnerScreen = ({ navigation, route }) => {
   const { t } = useTranslation('share', { keyPrefix: 'coOwner' });

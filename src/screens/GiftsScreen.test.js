@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import axios from 'axios';
+import axios, { Axios } from 'axios';
 import * as Clipboard from 'expo-clipboard';
-import { AppState } from 'react-native';
 import {
   createOwnedRegistry,
   renderRegistryScreen,
   waitForServerRegistry,
 } from '../../test/support/registryScreens';
-import { press } from '../../test/support/renderApp';
+import { press, typeText } from '../../test/support/renderApp';
 import { createClaim, generateClientAddress } from '../../test/support/serverApi';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -43,10 +42,21 @@ async function openReset(name) {
   await press(/^Reset this guest’s gifts/, 'menuitem');
 }
 
-beforeEach(() => {
-  // The registry is polled only while the app is active.
-  AppState.currentState = 'active';
-});
+/** Delays the registry updates of each API client created afterwards, until the returned function is called. */
+function delayRegistryUpdates() {
+  let resumeUpdates;
+  const resumption = new Promise((resolve) => {
+    resumeUpdates = resolve;
+  });
+  const { request } = Axios.prototype;
+  jest.spyOn(Axios.prototype, 'request').mockImplementation(async function sendRequest(config) {
+    if (config.method.toUpperCase() === 'PATCH' && config.url.startsWith('/registries/')) await resumption;
+    return request.call(this, config);
+  });
+  return resumeUpdates;
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('Gifts and thank-yous', () => {
   it('is empty until a guest claims an item', async () => {
@@ -67,6 +77,29 @@ describe('Gifts and thank-yous', () => {
     await press('Copy mamie@example.com');
 
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith('mamie@example.com');
+  });
+
+  it('opens a gift’s item', async () => {
+    const { owner } = await createGifts([{}]);
+    await renderGifts(owner);
+
+    await press(/^Item 1/);
+
+    expect(await screen.findByLabelText('Reset the gift from Mamie')).toBeOnTheScreen();
+  });
+
+  it('shows a gift that is recorded from the Thanked tab', async () => {
+    const { owner, registry } = await createGifts([{}]);
+    await owner.createItem(registry);
+    await renderGifts(owner);
+    await press('Thanked 0', 'tab');
+
+    await press('Record a gift');
+    await press('Folding bath');
+    await typeText('Given by', 'Papi');
+    await press('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Papi' })).toBeOnTheScreen();
   });
 
   it('queues the received and thanked ticks offline', async () => {
@@ -142,6 +175,20 @@ describe('Gifts and thank-yous', () => {
     await openReset('Mamie');
 
     expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+  });
+
+  it('shows the loading state between the reveal and the arrival of the gifts', async () => {
+    const { owner } = await createGifts([{}], { hideClaims: true });
+    const resumeUpdates = delayRegistryUpdates();
+    await renderGifts(owner);
+
+    await press('Reveal the gifts');
+    await press('Reveal my gifts');
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(screen.queryByText('No gifts yet')).not.toBeOnTheScreen();
+    resumeUpdates();
+    expect(await findTab('To thank 1')).toBeOnTheScreen();
   });
 
   it('shows the gifts only after the reveal has reached the server', async () => {

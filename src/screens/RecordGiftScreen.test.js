@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import {
   createOwnedRegistry,
   renderRegistryScreen,
@@ -78,8 +77,6 @@ describe('Record a gift', () => {
   });
 
   it('opens on the item that it was started from, and says if a guest gives it first', async () => {
-    // The registry is polled only while the app is active.
-    AppState.currentState = 'active';
     const { owner, registry } = await createOwnedRegistry();
     const item = await owner.createItem(registry);
     await renderApp({ owner });
@@ -100,6 +97,16 @@ describe('Record a gift', () => {
 
     expect(await screen.findByRole('button', { name: 'Écharpe' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Folding bath' })).toBeNull();
+  });
+
+  it('adds a gift that is not on the list, under the searched name', async () => {
+    await renderRecordGift(Array(9).fill({}));
+    await typeText('Search your items', 'Blanket');
+
+    await press('Not on the list? Add it');
+    await press('Save');
+
+    expect(await screen.findByRole('button', { name: 'Blanket' })).toBeOnTheScreen();
   });
 
   it('says when nothing is left to record', async () => {

@@ -1,17 +1,23 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import {
+  createOwnedRegistry,
+  renderRegistryScreen,
+  waitForServerRegistry,
+} from '../../test/support/registryScreens';
 import { press, renderApp, typeText } from '../../test/support/renderApp';
-import { createClaim, createOwner } from '../../test/support/serverApi';
+import { createClaim } from '../../test/support/serverApi';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
 }));
 
+const BIBS = Array.from({ length: 9 }, (_, index) => ({ name: `Bib ${index}` }));
+
 /** Opens a registry with Cot, Pram, which Mamie gave, Bath and `extraItems`. */
 async function openRegistry({ extraItems = [] } = {}) {
-  const owner = await createOwner();
-  const registry = await owner.createRegistry();
+  const { owner, registry } = await createOwnedRegistry();
   const items = [];
   for (const fields of [{ name: 'Cot' }, { name: 'Pram' }, { name: 'Bath' }, ...extraItems]) {
     items.push(await owner.createItem(registry, fields));
@@ -21,8 +27,7 @@ async function openRegistry({ extraItems = [] } = {}) {
   await press(/Baby Martin/);
   await screen.findByText('Cot');
 
-  const waitForSaved = (expectedFields) =>
-    waitFor(async () => expect(await owner.getRegistry(registry)).toMatchObject(expectedFields));
+  const waitForSaved = (expectedFields) => waitForServerRegistry({ owner, registry }, expectedFields);
   const waitForSavedOrder = (names) => waitForSaved({ items: names.map((name) => ({ name })) });
   return { owner, registry, items, waitForSaved, waitForSavedOrder };
 }
@@ -49,8 +54,7 @@ describe('the item list', () => {
   });
 
   it('searches a long list by text and category', async () => {
-    const bibs = Array.from({ length: 8 }, (_, index) => ({ name: `Bib ${index}` }));
-    await openRegistry({ extraItems: [...bibs, { name: 'Tapis d’éveil', category: 'toys' }] });
+    await openRegistry({ extraItems: [...BIBS, { name: 'Tapis d’éveil', category: 'toys' }] });
     await press('Search and filter');
 
     await typeText('Search for an item', 'EVEIL');
@@ -61,6 +65,16 @@ describe('the item list', () => {
 
     await press('Show all items');
     expect(screen.getByText('Cot')).toBeOnTheScreen();
+  });
+
+  it('closes the search, and not the screen, on going back', async () => {
+    await openRegistry({ extraItems: BIBS });
+    await press('Search and filter');
+
+    await press('Back');
+
+    expect(screen.queryByLabelText('Search for an item')).not.toBeOnTheScreen();
+    expect(screen.getByText('1 of 12 given')).toBeOnTheScreen();
   });
 
   it('opens an item', async () => {
@@ -94,7 +108,9 @@ describe('reordering', () => {
   it('moves an item with an accessibility action', async () => {
     const { waitForSavedOrder } = await openRegistry();
 
-    await fireEvent(screen.getByText('Cot'), 'accessibilityAction', { nativeEvent: { actionName: 'down' } });
+    await fireEvent(screen.getByRole('button', { name: /^Cot/ }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'down' },
+    });
 
     await waitForSavedOrder(['Pram', 'Cot', 'Bath']);
   });
@@ -143,14 +159,10 @@ describe('the menu', () => {
   });
 
   it('opens Upgrade when reopening would exceed the free limit', async () => {
-    const owner = await createOwner();
-    const registry = await owner.createRegistry();
-    await owner.send('PATCH', `/registries/${registry.id}`, { status: 'archived' });
+    const { owner } = await createOwnedRegistry({ status: 'archived' });
     await owner.createRegistry({ title: 'Baby shower' });
-    await renderApp({ owner });
-    await press(/Baby Martin/);
 
-    await selectMenuAction('Reopen the registry');
+    await renderRegistryScreen(owner, { menuItem: 'Reopen the registry' });
 
     expect(await screen.findByText('Unlimited registries')).toBeOnTheScreen();
   });

@@ -10,7 +10,7 @@ import { playSuccessHaptic } from '../utils/haptics';
 
 const RegistryEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation('registries');
-  const registryId = route.params?.registryId;
+  const { registryId, focusedField } = route.params ?? {};
   const registry = useRegistry(registryId);
   const { createRegistry, updateRegistry } = useAccountActions();
   const showSnackbar = useSnackbar();
@@ -31,7 +31,11 @@ const RegistryEditorScreen = ({ navigation, route }) => {
     <ScreenLayout
       header={<ScreenHeader isModal title={registry ? t('editor.editTitle') : t('newRegistry')} />}
     >
-      <RegistryForm registry={registry} onSave={registry ? handleUpdate : handleCreate} />
+      <RegistryForm
+        registry={registry}
+        focusedField={focusedField}
+        onSave={registry ? handleUpdate : handleCreate}
+      />
     </ScreenLayout>
   );
 };

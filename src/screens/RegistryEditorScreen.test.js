@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createOwnedRegistry, renderRegistryScreen } from '../../test/support/registryScreens';
 import { press, renderApp, typeText } from '../../test/support/renderApp';
 import { createOwner } from '../../test/support/serverApi';
 
@@ -43,13 +44,13 @@ describe('a new registry', () => {
     await typeText('Title', 'Baby Martin');
 
     await press(/Delivery and group gifts/);
-    await typeText('Delivery details (optional)', '12 rue des Lilas');
+    await typeText('Delivery details (optional)', 'Leave it with the caretaker');
     await typeText('Payment instructions (optional)', 'By bank transfer');
     expect(screen.getByText(/Anyone with the link who marks a gift can see/)).toBeOnTheScreen();
     await press('Create the registry');
 
     await waitForRegistries(owner, [
-      { deliveryDetails: '12 rue des Lilas', paymentInstructions: 'By bank transfer' },
+      { deliveryDetails: 'Leave it with the caretaker', paymentInstructions: 'By bank transfer' },
     ]);
   });
 
@@ -66,22 +67,18 @@ describe('a new registry', () => {
 
 describe('an edit', () => {
   it('keeps what the co-owner changed meanwhile in other fields', async () => {
-    const owner = await createOwner();
-    const registry = await owner.createRegistry({ welcome: 'Hello', dueDate: '2027-03-15' });
-    const { setOffline } = await renderApp({ owner });
-    await press(/Baby Martin/);
-    await press('More actions');
-    await press('Edit the registry', 'menuitem');
-    await owner.send('PATCH', `/registries/${registry.id}`, { title: 'Baby Durand' });
+    const { owner, registry } = await createOwnedRegistry({ welcome: 'Hello', dueDate: '2027-03-15' });
+    const { setOffline } = await renderRegistryScreen(owner, { menuItem: 'Edit the registry' });
+    await owner.send('PATCH', `/registries/${registry.id}`, { title: 'Baby shower' });
     // Reconnecting refreshes the store, so that the form's untouched title is stale.
     await setOffline(true);
     await setOffline(false);
-    await screen.findAllByText('Baby Durand', { includeHiddenElements: true });
+    await screen.findAllByText('Baby shower', { includeHiddenElements: true });
 
     await typeText('Welcome message (optional)', '');
     await press('Clear the date');
     await press('Save');
 
-    await waitForRegistries(owner, [{ title: 'Baby Durand', welcome: null, dueDate: null }]);
+    await waitForRegistries(owner, [{ title: 'Baby shower', welcome: null, dueDate: null }]);
   });
 });

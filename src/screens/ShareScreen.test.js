@@ -31,13 +31,13 @@ describe('Share', () => {
   });
 
   it('shares a message that ends with the link, without the baby’s name', async () => {
-    const { registry, services } = await renderShare({ babyName: 'Lou-Anne' });
+    const { registry, services } = await renderShare({ babyName: 'Sprout' });
 
     await press('Share the link');
 
     const [message] = services.shareSheet.shareText.mock.lastCall;
     expect(message.split('\n')).toEqual([expect.stringContaining('“Baby Martin”'), registry.shareUrl]);
-    expect(message).not.toContain('Lou-Anne');
+    expect(message).not.toContain('Sprout');
   });
 
   it('warns before the preview while the surprise is kept', async () => {
@@ -66,7 +66,7 @@ describe('Share', () => {
   });
 
   it('queues both switches offline', async () => {
-    const app = await renderShare({ babyName: 'Lou' });
+    const app = await renderShare({ babyName: 'Sprout' });
     await app.setOffline(true);
 
     await press('Show givers’ names to guests', 'switch');
@@ -103,11 +103,7 @@ describe('Share', () => {
   });
 
   it('says that guests see an archived registry as closed', async () => {
-    const { owner, registry } = await createOwnedRegistry({ status: 'archived' });
-    await renderApp({ owner });
-
-    await press(new RegExp(registry.title));
-    await press('Share');
+    await renderShare({ status: 'archived' });
 
     expect(await screen.findByText(/Guests who open the link see that it is closed/)).toBeOnTheScreen();
   });

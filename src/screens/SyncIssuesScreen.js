@@ -5,7 +5,6 @@ import AppText from '../components/AppText';
 import EmptyView from '../components/EmptyView';
 import ScreenHeader from '../components/ScreenHeader';
 import ScreenLayout from '../components/ScreenLayout';
-import { getChangeTitle } from '../components/sync/describeFailure';
 import FailedChangeCard from '../components/sync/FailedChangeCard';
 import { spacing } from '../constants/theme';
 import { useConfirmation } from '../context/ConfirmationContext';
@@ -13,10 +12,20 @@ import { useSnackbar } from '../context/SnackbarContext';
 import { useAccountActions, useAccountState } from '../hooks/useAccount';
 import { useContentStyle } from '../hooks/useContentStyle';
 import { isPhotoFailure } from '../store/queue';
+import { getChangeTitle } from '../utils/failedChanges';
 
-function getDiscardMessage(t, failure) {
-  if (isPhotoFailure(failure)) return t('discard.photoMessage');
-  return t(failure.dependants.length > 0 ? 'discard.messageWithDependants' : 'discard.message');
+function getDiscardQuestion(t, failure) {
+  if (isPhotoFailure(failure)) {
+    return {
+      title: t('discard.photoTitle'),
+      message: t('discard.photoMessage'),
+      confirmLabel: t('issues.discardPhoto'),
+    };
+  }
+  return {
+    title: t('discard.title'),
+    message: t(failure.dependants.length > 0 ? 'discard.messageWithDependants' : 'discard.message'),
+  };
 }
 
 const SyncIssuesScreen = ({ navigation }) => {
@@ -30,10 +39,10 @@ const SyncIssuesScreen = ({ navigation }) => {
 
   const discardAfterConfirmation = async (selectedFailures, question) => {
     const isConfirmed = await requestConfirmation({
-      ...question,
       confirmLabel: t('issues.discard'),
       cancelLabel: t('discard.cancel'),
       isDestructive: true,
+      ...question,
     });
     if (!isConfirmed) return;
     selectedFailures.forEach((failure) => discardMutation(failure.id));
@@ -41,9 +50,10 @@ const SyncIssuesScreen = ({ navigation }) => {
   };
 
   const handleDiscard = (failure) => {
+    const question = getDiscardQuestion(t, failure);
     discardAfterConfirmation([failure], {
-      title: t(isPhotoFailure(failure) ? 'discard.photoTitle' : 'discard.title'),
-      message: `${getChangeTitle(t, failure)}\n\n${getDiscardMessage(t, failure)}`,
+      ...question,
+      message: `${getChangeTitle(t, failure)}\n\n${question.message}`,
     });
   };
 
@@ -69,7 +79,7 @@ const SyncIssuesScreen = ({ navigation }) => {
             failure={failure}
             onRetry={() => handleRetry(failure)}
             onDiscard={() => handleDiscard(failure)}
-            onUpgrade={() => navigation.navigate('Upgrade')}
+            onUpgrade={() => navigation.navigate('Upgrade', { isRegistryLimitReached: true })}
           />
         )}
         ListHeaderComponent={

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { press, renderApp } from '../../test/support/renderApp';
 import { createOwner } from '../../test/support/serverApi';
-import { addCoOwner } from '../../test/sync/createDevice';
+import { addCoOwner } from '../../test/support/sharedRegistry';
 import { storeOfflineEdits } from '../../test/sync/storeOfflineEdits';
 
 async function openRejectedRegistry() {
@@ -26,7 +26,7 @@ it('explains the registry limit, and saves the registry once there is room', asy
   await owner.send('PATCH', `/registries/${registry.id}`, { status: 'archived' });
   await press('Try again: Create “Twins”');
 
-  expect(await screen.findByText('Change saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Change saved.')).toBeOnTheScreen();
   expect((await owner.send('GET', '/registries')).registries[1].title).toBe('Twins');
 });
 

@@ -11,6 +11,8 @@ export const isActiveRegistry = (registry) => registry.status === 'active';
 /** True until the owner announces the birth or archives the registry. */
 export const isAwaitingBirth = (registry) => isActiveRegistry(registry) && !registry.birthDate;
 
+export const getOwnerName = (owner) => owner.displayName ?? owner.email;
+
 export const countGivenItems = (items) => items.filter((item) => item.status === 'given').length;
 
 /** Registries joined by invitation do not count towards the free tier's limit. */

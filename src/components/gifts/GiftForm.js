@@ -1,6 +1,7 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGiftForm } from '../../hooks/useGiftForm';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import AppButton from '../AppButton';
 import AppIconButton from '../AppIconButton';
 import Card from '../Card';
@@ -18,13 +19,10 @@ const GiftForm = ({ registry, initialItemId }) => {
   const item = registry.items.find(({ id }) => id === itemId);
   const { control, isRecordable, handleSave, focusAmount, resetItemValues } = useGiftForm(item);
 
-  const handleSelectItem = useCallback(
-    (id) => {
-      resetItemValues();
-      setItemId(id);
-    },
-    [resetItemValues],
-  );
+  const handleSelectItem = useStableCallback((id) => {
+    resetItemValues();
+    setItemId(id);
+  });
   const changeItemProps = { label: t('record.changeItem'), onPress: () => setItemId(undefined) };
 
   if (!item) return <ItemPicker registry={registry} onSelect={handleSelectItem} />;

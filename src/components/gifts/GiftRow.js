@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -5,13 +6,15 @@ import { useAccountActions } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../AppText';
 import ItemPhoto from '../ItemPhoto';
+import SpringPressable from '../SpringPressable';
 import TickChip from './TickChip';
 
 const PHOTO_SIZE = 48;
-const MIN_TEXT_WIDTH = 88;
+const MIN_ITEM_WIDTH = 140;
 
 const GiftRow = ({ gift: { item, claim }, isGuestThanked }) => {
   const { t } = useTranslation('gifts');
+  const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const { updateClaim } = useAccountActions();
   const details = [
@@ -23,15 +26,20 @@ const GiftRow = ({ gift: { item, claim }, isGuestThanked }) => {
 
   return (
     <View style={styles.row}>
-      <ItemPhoto item={item} size={PHOTO_SIZE} />
-      <View style={styles.texts}>
-        <AppText numberOfLines={3}>{item.name}</AppText>
-        {details.length > 0 && (
-          <AppText variant="caption" color="secondaryText">
-            {details.join(' · ')}
-          </AppText>
-        )}
-      </View>
+      <SpringPressable
+        onPress={() => navigation.navigate('ItemDetail', { registryId: claim.registryId, itemId: item.id })}
+        style={styles.item}
+      >
+        <ItemPhoto item={item} size={PHOTO_SIZE} />
+        <View style={styles.texts}>
+          <AppText numberOfLines={3}>{item.name}</AppText>
+          {details.length > 0 && (
+            <AppText variant="caption" color="secondaryText">
+              {details.join(' · ')}
+            </AppText>
+          )}
+        </View>
+      </SpringPressable>
       <TickChip
         text={claim.isReceived ? t('gift.received') : t('gift.notReceived')}
         label={t('gift.receivedLabel', { name: item.name })}
@@ -49,9 +57,16 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+  item: {
+    flexGrow: 1,
+    flexBasis: MIN_ITEM_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1 },
 });
 
 export default GiftRow;

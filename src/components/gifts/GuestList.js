@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,15 +8,17 @@ import { useAccountActions } from '../../hooks/useAccount';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { groupGiftsByGuest, listSameBrowserNames } from '../../utils/gifts';
+import AppFab from '../AppFab';
 import EmptyView from '../EmptyView';
 import SegmentedFilter from '../SegmentedFilter';
 import GuestCard from './GuestCard';
 
 const TABS = ['toThank', 'thanked'];
-const EMPTY_ILLUSTRATIONS = { noGifts: 'gift', toThank: 'balloons', thanked: 'envelope' };
 
+/** The loaded content of the Gifts screen, with its FAB. */
 const GuestList = ({ registry }) => {
   const { t } = useTranslation('gifts');
+  const navigation = useNavigation();
   const { refresh } = useAccountActions();
   const refreshControl = useRefreshControl(refresh);
   const contentStyle = useContentStyle({ hasFab: true });
@@ -25,6 +28,12 @@ const GuestList = ({ registry }) => {
   const [thanked, toThank] = partition(guests, (guest) => guest.isThanked);
   const guestsByTab = { toThank, thanked };
   const emptyState = guests.length === 0 ? 'noGifts' : tab;
+
+  const handleRecord = () => {
+    // The recorded gift will be listed under this tab.
+    setTab('toThank');
+    navigation.navigate('RecordGift', { registryId: registry.id });
+  };
 
   return (
     <>
@@ -56,12 +65,13 @@ const GuestList = ({ registry }) => {
         contentContainerStyle={[contentStyle, styles.list]}
         ListEmptyComponent={
           <EmptyView
-            illustration={EMPTY_ILLUSTRATIONS[emptyState]}
+            illustration={guests.length === 0 ? 'gift' : 'envelope'}
             title={t(`empty.${emptyState}.title`)}
             message={t(`empty.${emptyState}.message`)}
           />
         }
       />
+      <AppFab label={t('record.title')} onPress={handleRecord} />
     </>
   );
 };

@@ -5,13 +5,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import { filterItemsByStatus, searchItems } from '../../utils/itemList';
+import AppButton from '../AppButton';
 import AppText from '../AppText';
 import EmptyView from '../EmptyView';
 import InputBox from '../InputBox';
 import ScrollContent from '../ScrollContent';
 import ItemPickerRow from './ItemPickerRow';
 
-const MIN_SEARCHABLE_COUNT = 9;
+const MIN_SEARCHABLE_ITEM_COUNT = 9;
 
 /** Lists the registry's available items. `onSelect` takes an item id, and must be stable. */
 const ItemPicker = ({ registry, onSelect }) => {
@@ -20,6 +21,12 @@ const ItemPicker = ({ registry, onSelect }) => {
   const contentStyle = useContentStyle();
   const [query, setQuery] = useState('');
   const availableItems = filterItemsByStatus(registry.items, 'available');
+
+  const handleAddItem = () =>
+    navigation.navigate('ItemEditor', {
+      registryId: registry.id,
+      prefill: { name: query.trim(), category: 'other' },
+    });
 
   if (availableItems.length === 0) {
     return (
@@ -31,7 +38,7 @@ const ItemPicker = ({ registry, onSelect }) => {
           action={{
             label: t('nothingLeft.action'),
             icon: 'plus',
-            onPress: () => navigation.navigate('ItemEditor', { registryId: registry.id }),
+            onPress: handleAddItem,
           }}
         />
       </ScrollContent>
@@ -48,7 +55,7 @@ const ItemPicker = ({ registry, onSelect }) => {
       ListHeaderComponent={
         <View style={styles.header}>
           <AppText color="secondaryText">{t('chooseItem')}</AppText>
-          {(availableItems.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
+          {(availableItems.length >= MIN_SEARCHABLE_ITEM_COUNT || query !== '') && (
             <InputBox
               icon="magnify"
               label={t('search')}
@@ -60,6 +67,9 @@ const ItemPicker = ({ registry, onSelect }) => {
             />
           )}
         </View>
+      }
+      ListFooterComponent={
+        <AppButton variant="text" icon="plus" label={t('addMissing')} onPress={handleAddItem} />
       }
       ListEmptyComponent={
         // The wrapper keeps the message at the top, above the keyboard.

@@ -16,6 +16,7 @@ const ThankYouActions = ({ registryId, guest }) => {
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
   const name = guest.giverName;
+  const actionKey = guest.isThanked ? 'thankYou.againAction' : 'thankYou.action';
 
   const handleThankedChange = (isThanked) => {
     const changedGifts = guest.gifts.filter(({ claim }) => claim.isThanked !== isThanked);
@@ -47,8 +48,8 @@ const ThankYouActions = ({ registryId, guest }) => {
         isCompact
         variant="tonal"
         icon="heart"
-        label={t('thankYou.action')}
-        aria-label={t('thankYou.actionLabel', { name })}
+        label={t(actionKey)}
+        aria-label={t(`${actionKey}Label`, { name })}
         onPress={handleShare}
         style={styles.button}
       />

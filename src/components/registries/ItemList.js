@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useAccountActions } from '../../hooks/useAccount';
 import { useContentStyle } from '../../hooks/useContentStyle';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { playDropHaptic } from '../../utils/haptics';
 import { moveItemId } from '../../utils/itemList';
 import EmptyItemList from './EmptyItemList';
@@ -16,32 +17,14 @@ const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
 
 const getItemKey = (item) => item.id;
 
-/** Returns `moveItem(itemId, targetId, message?)`. Its identity is stable, so that an edit renders only its own row. */
-function useItemMove({ id: registryId, items }) {
-  const { reorderItems } = useAccountActions();
-  const showSnackbar = useSnackbar();
-  const itemsRef = useRef(items);
-  useEffect(() => {
-    itemsRef.current = items;
-  }, [items]);
-
-  return useCallback(
-    (itemId, targetId, message) => {
-      reorderItems(registryId, moveItemId(itemsRef.current.map(getItemKey), itemId, targetId));
-      playDropHaptic();
-      if (message) showSnackbar(message);
-    },
-    [registryId, reorderItems, showSnackbar],
-  );
-}
-
 /** `filters` is the result of `useItemFilters`. */
 const ItemList = ({ registry, filters, hasFab }) => {
   const { id: registryId, items } = registry;
   const { visibleItems, search } = filters;
   const navigation = useNavigation();
   const contentStyle = useContentStyle({ hasFab });
-  const moveItem = useItemMove(registry);
+  const { reorderItems } = useAccountActions();
+  const showSnackbar = useSnackbar();
   const listRef = useRef(null);
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
 
@@ -49,14 +32,17 @@ const ItemList = ({ registry, filters, hasFab }) => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [search]);
 
-  const handleOpen = useCallback(
-    (itemId) => navigation.navigate('ItemDetail', { registryId, itemId }),
-    [navigation, registryId],
-  );
+  const handleOpen = useStableCallback((itemId) => navigation.navigate('ItemDetail', { registryId, itemId }));
+
+  const handleMove = useStableCallback((itemId, targetId, message) => {
+    reorderItems(registryId, moveItemId(items.map(getItemKey), itemId, targetId));
+    playDropHaptic();
+    if (message) showSnackbar(message);
+  });
 
   const handleReorder = ({ from, to }) => {
     // A refresh during the drag can shorten the list.
-    if (Math.max(from, to) < visibleItems.length) moveItem(visibleItems[from].id, visibleItems[to].id);
+    if (Math.max(from, to) < visibleItems.length) handleMove(visibleItems[from].id, visibleItems[to].id);
   };
 
   const renderItem = ({ item, index }) => (
@@ -66,7 +52,7 @@ const ItemList = ({ registry, filters, hasFab }) => {
       previousId={visibleItems[index - 1]?.id}
       nextId={visibleItems[index + 1]?.id}
       onOpen={handleOpen}
-      onMove={moveItem}
+      onMove={handleMove}
     />
   );
 

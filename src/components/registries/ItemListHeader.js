@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useClaimsReveal } from '../../hooks/useClaimsReveal';
+import { useRegistryActions } from '../../hooks/useRegistryActions';
 import { filterItemsByStatus } from '../../utils/itemList';
 import { isActiveRegistry } from '../../utils/registries';
 import Notice from '../Notice';
 import SegmentedFilter from '../SegmentedFilter';
 import RegistrySummary from './RegistrySummary';
-import { useRegistryActions } from './useRegistryActions';
 
 const STATUS_FILTERS = ['all', 'available', 'given'];
 

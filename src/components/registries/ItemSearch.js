@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ITEM_CATEGORIES } from '../../api/generated/limits';
@@ -6,13 +8,25 @@ import AppIconButton from '../AppIconButton';
 import ChoiceChips from '../ChoiceChips';
 import InputBox from '../InputBox';
 
-/** The search field, and a chip for each category that `items` use. */
+/** The search field, and a chip for each category that `items` use. Going back calls `onChange(null)`. */
 const ItemSearch = ({ items, search, onChange }) => {
   const { t } = useTranslation('registries');
+  const navigation = useNavigation();
   const categoryOptions = ITEM_CATEGORIES.filter(
     (category) => category === search.category || items.some((item) => item.category === category),
   ).map((category) => ({ value: category, label: t(`common:categories.${category}`) }));
   const setQuery = (query) => onChange({ ...search, query });
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        // Android back and the header's arrow dispatch GO_BACK. A swipe, or a deletion, still leaves the screen.
+        if (event.data.action.type !== 'GO_BACK') return;
+        event.preventDefault();
+        onChange(null);
+      }),
+    [navigation, onChange],
+  );
 
   return (
     <View style={styles.panel}>

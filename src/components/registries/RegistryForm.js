@@ -25,8 +25,13 @@ const EMPTY_VALUES = {
   paymentInstructions: '',
 };
 
-/** `registry` is absent for a new one. `onSave` receives the changed fields, once. */
-const RegistryForm = ({ registry, onSave }) => {
+const GIFT_FIELDS = ['deliveryDetails', 'paymentInstructions'];
+
+/**
+ * `registry` is absent for a new one. `focusedField`, one of GIFT_FIELDS, starts visible and focused.
+ * `onSave` receives the changed fields, once.
+ */
+const RegistryForm = ({ registry, focusedField, onSave }) => {
   const { t } = useTranslation('registries');
   const form = useForm({
     mode: 'onTouched',
@@ -36,7 +41,7 @@ const RegistryForm = ({ registry, onSave }) => {
   const { isDirty, dirtyFields } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
   const [hasGiftFields, setHasGiftFields] = useState(
-    Boolean(registry?.deliveryDetails ?? registry?.paymentInstructions),
+    GIFT_FIELDS.some((name) => registry?.[name] || name === focusedField),
   );
 
   const handleSave = useSingleSubmit(form, (values) => {
@@ -47,7 +52,9 @@ const RegistryForm = ({ registry, onSave }) => {
   const getOptionalLabel = (name) => t('editor.optionalLabel', { label: t(`editor.${name}.label`) });
   const renderLongTextField = (name) => (
     <FormField
+      key={name}
       multiline
+      autoFocus={name === focusedField}
       control={control}
       name={name}
       label={getOptionalLabel(name)}
@@ -88,14 +95,19 @@ const RegistryForm = ({ registry, onSave }) => {
           enterKeyHint="done"
           validate={createTextValidator(t, { maxLength: MAX_LENGTHS.OptionalName })}
         />
-        <DateField control={control} name="dueDate" label={getOptionalLabel('dueDate')} />
+        {/* Once announced, the birth date replaces the due date everywhere. */}
+        {!registry?.birthDate && (
+          <DateField
+            control={control}
+            name="dueDate"
+            label={getOptionalLabel('dueDate')}
+            hint={t('editor.dueDate.hint')}
+          />
+        )}
         {renderLongTextField('welcome')}
       </Card>
       {hasGiftFields ? (
-        <Card>
-          {renderLongTextField('deliveryDetails')}
-          {renderLongTextField('paymentInstructions')}
-        </Card>
+        <Card>{GIFT_FIELDS.map(renderLongTextField)}</Card>
       ) : (
         <RowGroup>
           <SettingsRow

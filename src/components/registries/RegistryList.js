@@ -26,8 +26,8 @@ const RegistryList = () => {
   const hasSeveralActive = activeRegistries.length > 1;
 
   const handleCreate = () => {
-    if (isAtLimit) navigation.navigate('Upgrade', { returnTo: { name: 'RegistryEditor' } });
-    else navigation.navigate('RegistryEditor');
+    if (!isAtLimit) return navigation.navigate('RegistryEditor');
+    navigation.navigate('Upgrade', { isRegistryLimitReached: true, returnTo: { name: 'RegistryEditor' } });
   };
 
   return (

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useClaimsReveal } from '../../hooks/useClaimsReveal';
+import { useRegistryActions } from '../../hooks/useRegistryActions';
 import { isActiveRegistry } from '../../utils/registries';
 import OverflowMenu from '../OverflowMenu';
-import { useRegistryActions } from './useRegistryActions';
 
 const RegistryMenu = ({ registry }) => {
   const { t } = useTranslation('registries');

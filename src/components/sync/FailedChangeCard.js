@@ -4,11 +4,11 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { useAccountState, useRegistry } from '../../hooks/useAccount';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { isPhotoFailure } from '../../store/queue';
+import { getChangeTitle, getDependantTitles, getTypedTexts } from '../../utils/failedChanges';
 import AppButton from '../AppButton';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconTile from '../IconTile';
-import { getChangeTitle, getDependantTitles, getTypedTexts } from './describeFailure';
 
 const MAX_DEPENDANT_LINES = 3;
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useAccountState } from '../../hooks/useAccount';
+import { useSyncPhase } from '../../hooks/useSyncPhase';
 import Notice from '../Notice';
-import { useSyncPhase } from './useSyncPhase';
 
 const PHASE_APPEARANCES = {
   offline: { tone: 'warning', icon: 'cloud-off-outline' },

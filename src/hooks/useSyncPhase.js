@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useAccountState } from '../../hooks/useAccount';
+import { useAccountState } from './useAccount';
 
 const SLOW_SAVE_DELAY_MS = 5000;
 const CONFIRMATION_DURATION_MS = 4000;

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { createStore } from 'zustand/vanilla';
-import { SessionContext } from '../../context/SessionContext';
+import { SessionContext } from '../context/SessionContext';
 import { useSyncPhase } from './useSyncPhase';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,9 +1,8 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useAccountActions, useAccountState } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useEmailForm } from '../../hooks/useEmailForm';
 import AppButton from '../AppButton';
 import Card from '../Card';
 import EmailField from '../EmailField';
@@ -13,24 +12,13 @@ const InvitationForm = ({ registryId }) => {
   const { inviteCoOwner } = useAccountActions();
   const isOnline = useAccountState((state) => state.isOnline);
   const showSnackbar = useSnackbar();
-  const getErrorMessage = useErrorMessage();
-  const { control, handleSubmit, setError, formState } = useForm({
-    mode: 'onTouched',
-    defaultValues: { email: '' },
-  });
-  useDiscardGuard(formState.isDirty);
-
-  const handleSend = handleSubmit(async (values) => {
-    const email = values.email.trim().toLowerCase();
-    try {
+  const { control, formState, handleSend } = useEmailForm({
+    async onSend(email) {
       await inviteCoOwner(registryId, email);
       showSnackbar(t('coOwner.invite.done', { email }));
-    } catch (error) {
-      const message =
-        error.code === 'invalid_request' ? t('common:validation.email') : getErrorMessage(error);
-      setError('email', { message });
-    }
+    },
   });
+  useDiscardGuard(formState.isDirty);
 
   return (
     <Card>

@@ -1,17 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { getOwnerName } from '../../utils/registries';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import StatusChip from '../StatusChip';
-
-export const getOwnerName = (owner) => owner.displayName ?? owner.email;
 
 /** `chips` hold StatusChip props. */
 const OwnerRow = ({ owner, chips }) => (
   <View accessible style={styles.row}>
     <Avatar name={getOwnerName(owner)} />
     <View style={styles.texts}>
-      <AppText variant="heading">{getOwnerName(owner)}</AppText>
+      <AppText variant={owner.displayName ? 'heading' : 'bodyMedium'}>{getOwnerName(owner)}</AppText>
       {owner.displayName ? (
         <AppText variant="caption" color="secondaryText">
           {owner.email}

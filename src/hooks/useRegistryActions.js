@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../../context/ConfirmationContext';
-import { useSnackbar } from '../../context/SnackbarContext';
-import { useAccountActions, useAccountState } from '../../hooks/useAccount';
-import { hasReachedRegistryLimit } from '../../utils/registries';
+import { useConfirmation } from '../context/ConfirmationContext';
+import { useSnackbar } from '../context/SnackbarContext';
+import { hasReachedRegistryLimit } from '../utils/registries';
+import { useAccountActions, useAccountState } from './useAccount';
 
 /** The changes of state that the registry's menu and notices offer, each with its confirmation and feedback. */
 export function useRegistryActions({ id, title, creatorId, ownerIds }) {
@@ -23,7 +23,9 @@ export function useRegistryActions({ id, title, creatorId, ownerIds }) {
         message: t('surprise.message', { title }),
         confirmLabel: t('surprise.confirm'),
       });
-      if (isConfirmed) updateRegistry(id, { hideClaims: true });
+      if (!isConfirmed) return;
+      updateRegistry(id, { hideClaims: true });
+      showSnackbar(t('surprise.done'));
     },
 
     async archiveRegistry() {
@@ -39,7 +41,7 @@ export function useRegistryActions({ id, title, creatorId, ownerIds }) {
     },
 
     async unarchiveRegistry() {
-      if (isUpgradeRequired) return navigation.navigate('Upgrade');
+      if (isUpgradeRequired) return navigation.navigate('Upgrade', { isRegistryLimitReached: true });
       const isConfirmed = await requestConfirmation({
         title: t('unarchive.title', { title }),
         message: t('unarchive.message'),
