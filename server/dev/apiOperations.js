@@ -1,8 +1,12 @@
-import { PATHS, SCHEMAS } from '../src/common/apiSpec.js';
+import { readFileSync } from 'node:fs';
+import { parse } from 'yaml';
+import { API_SPEC_PATH, SCHEMAS } from '../src/common/apiSpec.js';
+
+const { paths } = parse(readFileSync(API_SPEC_PATH, 'utf8'));
 
 /** Each operation of `openapi.yaml`, with its lowercase `method`, its `path` template, and both as `route`. */
 export const listOperations = () =>
-  Object.entries(PATHS).flatMap(([path, { parameters, ...operations }]) =>
+  Object.entries(paths).flatMap(([path, { parameters, ...operations }]) =>
     Object.entries(operations).map(([method, operation]) => ({
       ...operation,
       method,

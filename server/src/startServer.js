@@ -5,6 +5,9 @@ import { createApp } from './http/createApp.js';
 import { closeHttpServer, createHttpServer } from './http/httpServer.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 
+// Every open page of a registry refetches at once after a change. Node's default of 511 would drop some.
+const LISTEN_BACKLOG = 4096;
+
 async function assertDatabaseMigrated({ database, config }) {
   const [, pendingMigrations] = await database.migrate.list().catch((error) => {
     throw explainDatabaseError(error, config.databaseUrl);
@@ -16,7 +19,7 @@ async function assertDatabaseMigrated({ database, config }) {
 
 export async function listen(httpServer, { host, port }) {
   try {
-    await once(httpServer.listen(port, host), 'listening');
+    await once(httpServer.listen({ host, port, backlog: LISTEN_BACKLOG }), 'listening');
   } catch (error) {
     if (error.code !== 'EADDRINUSE') {
       throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}). Correct HOST or PORT.`);

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { enqueueJob, leaseDueJob } from '../src/jobs/jobRepository.js';
 import { startJobRunner } from '../src/jobs/jobRunner.js';
 import { JOB_TYPES } from '../src/jobs/jobTypes.js';
@@ -77,6 +77,23 @@ describe('the job runner', () => {
       .finally(() => Promise.all(runners.map((runner) => runner.stop())));
 
     expect(run.mock.calls.map(([, { index }]) => index).sort((a, b) => a - b)).toEqual(indexes);
+  });
+
+  it('runs a push while older image copies hold the other workers', async () => {
+    let finishImageJobs;
+    spyOnJob().mockReturnValue(new Promise((resolve) => (finishImageJobs = resolve)));
+    const sendPush = vi.spyOn(JOB_TYPES.sendItemGivenPush, 'run').mockResolvedValue();
+    await Promise.all(range(8).map(() => enqueueTestJob()));
+    server.clock.advance(1);
+    await enqueueTestJob({ type: 'sendItemGivenPush' });
+
+    const runner = startJobRunner(server.context);
+    onTestFinished(() => {
+      finishImageJobs();
+      return runner.stop();
+    });
+
+    await expect.poll(() => sendPush.mock.calls.length, { timeout: 25_000 }).toBe(1);
   });
 
   it('ignores a second job with the same deduplicationKey, even after the first has finished', async () => {

@@ -2,10 +2,8 @@
 export const upsertSignInRequest = (database, signInRequest) =>
   database('signInRequests').insert(signInRequest).onConflict('email').merge();
 
-export const findSignInRequest = (database, criteria) => database('signInRequests').where(criteria).first();
-
 export const lockSignInRequest = (transaction, criteria) =>
-  findSignInRequest(transaction, criteria).forUpdate();
+  transaction('signInRequests').where(criteria).first().forUpdate();
 
 export const incrementAttemptCount = (transaction, email) =>
   transaction('signInRequests').where({ email }).increment('attemptCount');

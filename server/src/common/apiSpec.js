@@ -7,5 +7,6 @@ const apiSpec = parse(readFileSync(API_SPEC_PATH, 'utf8'));
 
 /** Limits and schemas are declared once, in `openapi.yaml`, for the server and the app. */
 export const LIMITS = apiSpec['x-limits'];
-export const PATHS = apiSpec.paths;
 export const SCHEMAS = apiSpec.components.schemas;
+
+export const ID_PATTERN = new RegExp(SCHEMAS.Id.pattern);

@@ -1,5 +1,7 @@
 import currencyCodes from 'currency-codes';
 
+export const DEFAULT_CURRENCY = 'EUR';
+
 // ISO 4217 exponents, not those of Intl, which differ between JavaScript engines.
 const DIGITS_BY_CURRENCY = new Map(currencyCodes.data.map(({ code, digits }) => [code, digits]));
 

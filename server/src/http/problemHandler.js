@@ -17,7 +17,7 @@ function describeRequestError(error) {
 }
 
 /** Classifies any thrown value. The message of an unexpected error never reaches the client. */
-export function toHttpError(error) {
+function toHttpError(error) {
   if (error instanceof HttpError) return error;
   if (isDatabaseUnavailable(error)) {
     return new ServiceUnavailableError('database is unavailable', { cause: error });

@@ -1,14 +1,12 @@
 import { promisify } from 'node:util';
 import { raw, Router } from 'express';
-import { LIMITS, SCHEMAS } from '../common/apiSpec.js';
+import { ID_PATTERN, LIMITS } from '../common/apiSpec.js';
 import { NotFoundError, ServiceUnavailableError } from '../common/errors.js';
 import { getOwnership } from '../registries/registryRoutes.js';
 import { findImageVariant } from './imageRepository.js';
 import { IMAGE_SIZES } from './imageVariants.js';
 import { serializePhoto } from './photoSerializer.js';
 import { authorizeUpload, storePhoto } from './photoService.js';
-
-const ID_PATTERN = new RegExp(SCHEMAS.Id.pattern);
 
 // Each upload holds up to 10 MB from its first byte to the end of its decode.
 export const MAX_CONCURRENT_UPLOADS = 16;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { intersection, pick, union } from 'es-toolkit';
 import { LIMITS } from '../common/apiSpec.js';
+import { DEFAULT_CURRENCY } from '../common/currency.js';
 import { ConflictError, GoneError, NotFoundError } from '../common/errors.js';
 import { convertEmptyStringsToNull, resolveFieldEdits } from '../database/fieldEdits.js';
 import { runTransaction } from '../database/runTransaction.js';
@@ -22,8 +23,6 @@ import {
   updateItemPositions,
 } from './itemRepository.js';
 import { assertAmountsInRange, assertGroupGiftEditable } from './itemRules.js';
-
-const DEFAULT_CURRENCY = 'EUR';
 
 async function getItemOrTombstone(transaction, itemId) {
   const item = await findItem(transaction, itemId);

@@ -12,13 +12,14 @@ export function enqueueJob(transaction, { type, payload, runAt, deduplicationKey
 }
 
 /** Takes the oldest due job and hides it until `leaseEnd`, when another process retries it if this one died. */
-export function leaseDueJob(database, { now, leaseEnd }) {
+export function leaseDueJob(database, { now, leaseEnd, excludedTypes = [] }) {
   return runTransaction(database, async (transaction) => {
-    // Selecting only `id` uses the covering index, so SKIP LOCKED locks one row.
+    // The index gives the order, so SKIP LOCKED locks one row. A filesort would lock every due job.
     const dueJob = await transaction('jobs')
       .first('id')
       .whereNull('finishedAt')
       .where('runAt', '<=', now)
+      .whereNotIn('type', excludedTypes)
       .orderBy('runAt')
       .forUpdate()
       .skipLocked();

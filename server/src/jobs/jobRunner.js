@@ -1,5 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { IMAGE_JOB_TYPES } from '../images/imageJobs.js';
 import { JOB_TYPES, PERIODIC_TASKS } from './jobTypes.js';
 import { leaseDueJob, updateJob } from './jobRepository.js';
 
@@ -27,14 +28,23 @@ async function runJob(context, job) {
 }
 
 /** Runs jobs one after another until none is due or `signal` aborts. */
-export async function runDueJobs(context, signal) {
+export async function runDueJobs(context, signal, excludedTypes) {
   while (!signal?.aborted) {
     const now = context.clock.now();
-    const job = await leaseDueJob(context.database, { now, leaseEnd: addMilliseconds(now, LEASE_MS) });
+    const job = await leaseDueJob(context.database, {
+      now,
+      leaseEnd: addMilliseconds(now, LEASE_MS),
+      excludedTypes,
+    });
     if (!job) return;
     await runJob(context, job);
   }
 }
+
+const createWorker = (excludedTypes) => ({
+  run: (context, signal) => runDueJobs(context, signal, excludedTypes),
+  intervalMs: POLL_INTERVAL_MS,
+});
 
 async function repeatUntilAborted(context, { run, intervalMs }, signal) {
   while (!signal.aborted) {
@@ -45,11 +55,12 @@ async function repeatUntilAborted(context, { run, intervalMs }, signal) {
 
 /** `stop` resolves once the jobs in progress have finished. */
 export function startJobRunner(context) {
-  const workers = Array.from({ length: WORKER_COUNT }, () => ({
-    run: runDueJobs,
-    intervalMs: POLL_INTERVAL_MS,
-  }));
-  const tasks = [...workers, ...PERIODIC_TASKS];
+  const tasks = [
+    ...Array.from({ length: WORKER_COUNT }, () => createWorker()),
+    // Shops that never answer can hold all the other workers, and must not delay a push.
+    createWorker(Object.keys(IMAGE_JOB_TYPES)),
+    ...PERIODIC_TASKS,
+  ];
   const controller = new AbortController();
   setMaxListeners(tasks.length, controller.signal);
   const loops = tasks.map((task) => repeatUntilAborted(context, task, controller.signal));
