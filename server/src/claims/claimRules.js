@@ -28,11 +28,17 @@ function assertClaimFits(item, claims, { quantity, amount }) {
   }
 }
 
-/** Returns the claim that an earlier attempt stored under `id`, if there is one. */
-export async function findReplayedClaim(transaction, { id, itemId, giverName = null }) {
+const isSameClaim = (claim, { quantity = 1, ...fields }) =>
+  claim.quantity === quantity &&
+  ['itemId', 'giverName', 'message', 'contact', 'amount'].every(
+    (name) => claim[name] === (fields[name] || null),
+  );
+
+/** Returns the claim that an earlier attempt stored under `id`. Throws ConflictError if `fields` differ from it. */
+export async function findReplayedClaim(transaction, { id, ...fields }) {
   const claim = await findClaim(transaction, id);
   if (!claim) return undefined;
-  if (claim.itemId !== itemId || claim.giverName !== giverName) {
+  if (!isSameClaim(claim, fields)) {
     throw new ConflictError(`id ${id} belongs to a different claim`, { code: 'claim_id_in_use' });
   }
   if (claim.cancelledAt) throw new GoneError(`claim ${id} is cancelled`);

@@ -20,7 +20,7 @@ export function createClaim(context, { id = randomUUID(), slug, itemId, ...field
     if (item?.registryId !== registry.id || item.deletedAt)
       throw new NotFoundError(`item ${itemId} not found`);
 
-    const replayedClaim = await findReplayedClaim(transaction, { id, itemId, giverName: fields.giverName });
+    const replayedClaim = await findReplayedClaim(transaction, { ...fields, id, itemId });
     if (replayedClaim) return replayedClaim;
 
     const claim = await addClaim(context, transaction, item, { ...fields, id, source: 'guest' });

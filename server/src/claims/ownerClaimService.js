@@ -23,7 +23,7 @@ export function recordGift(context, { userId, itemId, fields: { id = randomUUID(
     if (registry.hideClaims) {
       throw new ConflictError('recording a gift requires hideClaims to be false', { code: 'claims_hidden' });
     }
-    if (!(await findReplayedClaim(transaction, { id, itemId, giverName: fields.giverName }))) {
+    if (!(await findReplayedClaim(transaction, { ...fields, id, itemId }))) {
       await addClaim(context, transaction, item, {
         ...fields,
         id,

@@ -26,6 +26,9 @@ function describeRefusal({ code, details }) {
   }
 }
 
+const findItemClaim = (claims, item) =>
+  claims.findLast((claim) => claim.itemId === item.id && isActiveClaim(claim));
+
 export function addClaimFormRoutes(router, context) {
   const redirectToConfirmation = (request, response, claim) =>
     response.redirect(303, `${getRegistryPath(request.registry)}/gifts/${claim.id}`);
@@ -51,7 +54,7 @@ export function addClaimFormRoutes(router, context) {
   router.get(FORM_PATH, async (request, response) => {
     const { item } = request;
     const ownClaims = await loadOwnClaims(context, request);
-    const itemClaim = ownClaims.findLast((claim) => claim.itemId === item.id && isActiveClaim(claim));
+    const itemClaim = findItemClaim(ownClaims, item);
     if (itemClaim && item.status === 'given') return redirectToConfirmation(request, response, itemClaim);
 
     // With the cookie and the id fixed here, both posts of a double tap make the same claim for the same guest.
@@ -77,7 +80,8 @@ export function addClaimFormRoutes(router, context) {
       const refusal = describeRefusal(error);
       if (!refusal) throw error;
       prepareErrorResponse(error, request, response);
-      return sendForm(request, response, { ...form, ...refusal });
+      const hasOwnClaim = Boolean(findItemClaim(await loadOwnClaims(context, request), item));
+      return sendForm(request, response, { ...form, ...refusal, hasOwnClaim });
     }
 
     if (readGuestTokenHashes(request).includes(claim.guestTokenHash)) {
