@@ -35,7 +35,7 @@ const SAMPLE_TEXTS = {
       'Ours en coton bio',
     ],
     address: '12 rue Exemple, 75000 Paris\nSonnez au 3e étage.',
-    payment: 'Par virement, avec la référence « poussette ».',
+    payment: 'Par virement, avec la référence «\u00a0poussette\u00a0».',
     birthMessage: 'La famille s’agrandit, et nous avons hâte de faire les présentations.',
     giverName: 'Mamie',
   },

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { mapValues, pickBy } from 'es-toolkit';
-import { LIMITS, SCHEMAS } from '../common/apiSpec.js';
+import { ID_PATTERN, LIMITS, SCHEMAS } from '../common/apiSpec.js';
 import { toMinorUnits } from '../common/currency.js';
 import { isStorableText } from '../http/requestValidation.js';
 import { parseAmount } from './parseAmount.js';
-
-const ID_PATTERN = new RegExp(SCHEMAS.Id.pattern);
 
 /** @typedef {{ value: unknown } | { error: { code: string, limit?: number } }} ParsedField */
 

@@ -13,12 +13,15 @@ const SERVER_ERROR_PAGE = { name: 'serverError', art: 'cloud', canRetry: true };
 
 export const acceptsHtml = (request) => request.accepts(['html', 'json']) === 'html';
 
-/** Browsers get a page. For other clients the error passes on to the API's problem handler. */
-export function createErrorPageHandler(context) {
+/** Unlike `acceptsHtml`, false for a client that accepts any type. */
+export const prefersHtml = (request) => request.accepts(['json', 'html']) === 'html';
+
+/** Sends a page if `isPageRequest(request)`. Otherwise the error passes on to the API's problem handler. */
+export function createErrorPageHandler(context, isPageRequest) {
   return async (error, request, response, next) => {
     if (response.headersSent) return next(error);
     response.set('Cache-Control', NO_STORE);
-    if (!acceptsHtml(request)) return next(error);
+    if (!isPageRequest(request)) return next(error);
 
     const { status, code } = prepareErrorResponse(error, request, response);
     const page = PAGES_BY_CODE[code] ?? (status < 500 ? BAD_REQUEST_PAGE : SERVER_ERROR_PAGE);

@@ -1,3 +1,4 @@
+import { domainToUnicode } from 'node:url';
 import { memoize } from 'es-toolkit';
 import { getCurrencyDigits, toMajorUnits } from '../common/currency.js';
 
@@ -41,6 +42,6 @@ export function createFormatters(locale) {
     formatDate: createDateFormatter({ dateStyle: 'long' }),
     formatDayAndMonth: createDateFormatter({ day: 'numeric', month: 'long' }),
     formatList: (texts) => listFormat.format(texts),
-    formatShopName: (url) => new URL(url).hostname.replace(/^www\./, ''),
+    formatShopName: (url) => domainToUnicode(new URL(url).hostname).replace(/^www\./, ''),
   };
 }

@@ -3,14 +3,18 @@ import { GoneError } from '../common/errors.js';
 import { createInvalidLinkError } from '../registries/registryAccess.js';
 import { addAssetRoutes } from './assets.js';
 import { addClaimFormRoutes } from './claimFormRoutes.js';
-import { createErrorPageHandler } from './errorPage.js';
+import { acceptsHtml, createErrorPageHandler } from './errorPage.js';
 import { addLinkPreviewRoutes } from './linkPreviewRoutes.js';
 import { addMyGiftsRoutes } from './myGiftsRoutes.js';
+import { getRegistryPath } from './pageRenderer.js';
 import { createPublicRegistryLoader } from './publicRegistry.js';
 import { createRegistryLookup } from './registryLookup.js';
 import { addRegistryPageRoutes } from './registryPageRoutes.js';
 import { addSitePageRoutes } from './sitePageRoutes.js';
 import { createStreamHub } from './streamHub.js';
+
+// A link copied from a sentence often keeps the full stop, bracket or space that followed it.
+const SLUG_BEFORE_PUNCTUATION = /^[\w-]{22}(?=[\s.,;:!?)\]»"])/;
 
 /** Everything that a browser loads. The routes share one router for its `slug` check and its error page. */
 export function createGuestRoutes(baseContext) {
@@ -19,7 +23,10 @@ export function createGuestRoutes(baseContext) {
   const streamHub = createStreamHub(context);
   const router = Router();
 
-  router.param('slug', async (request, _response, next, slug) => {
+  router.param('slug', async (request, response, next, slug) => {
+    const [trimmedSlug] = slug.match(SLUG_BEFORE_PUNCTUATION) ?? [];
+    if (trimmedSlug) return response.redirect(303, getRegistryPath({ shareSlug: trimmedSlug }));
+
     request.registry = await findRegistry(slug);
     if (!request.registry) throw createInvalidLinkError();
     if (request.registry.status !== 'active')
@@ -42,6 +49,6 @@ export function createGuestRoutes(baseContext) {
   router.get('/public{/*segments}', () => {
     throw createInvalidLinkError();
   });
-  router.use(createErrorPageHandler(context));
+  router.use(createErrorPageHandler(context, acceptsHtml));
   return router;
 }

@@ -6,6 +6,7 @@ import { ART_SYMBOLS, ASSET_PATH, STYLESHEET } from './assets.js';
 import { encodeBody, negotiateEncoding, sendEncodedBody } from './encodedBody.js';
 import { createFormatters } from './formatters.js';
 import { negotiateLocale } from './locale.js';
+import { splitLinks } from './textLinks.js';
 
 export const NO_STORE = 'private, no-store';
 
@@ -40,6 +41,7 @@ function createTemplateGlobals(locale) {
     t: (key, values) => (values ? translate(key, values) : translateLabel(key)),
     renderIcon: (name) => renderSymbol('icon', name),
     renderArt: (name) => renderSymbol('art', name),
+    splitLinks,
     locale,
     otherLocale: LOCALES.find((candidate) => candidate !== locale),
     assetPath: ASSET_PATH,

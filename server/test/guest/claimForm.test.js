@@ -76,15 +76,34 @@ describe('the claim form', () => {
     expect((await getItem(owner, item)).claims).toHaveLength(1);
   });
 
-  it('asks before it turns an edited resubmission into a second claim', async () => {
-    const { guest, registry, item } = await createSharedRegistry(server, [{ quantityWanted: 2 }]);
+  it.each([
+    { giverName: 'Papi' },
+    { message: 'With love' },
+    { contact: 'mamie@example.com' },
+    { quantity: '2' },
+  ])('asks before it turns a resubmission with %j into a second claim', async (editedFields) => {
+    const { guest, registry, item } = await createSharedRegistry(server, [{ quantityWanted: 3 }]);
     const id = randomUUID();
     await submitClaimForm(guest, { registry, item, id });
 
-    const { $ } = await submitClaimForm(guest, { registry, item, id, giverName: 'Papi' });
+    const { $ } = await submitClaimForm(guest, { registry, item, id, ...editedFields });
 
     expect($('[data-form-error]').text()).toContain('already sent once');
     expect($('[name=id]').val()).not.toBe(id);
+  });
+
+  it.each([
+    ['an edited resubmission', (id) => id],
+    ['a form from a second tab', () => randomUUID()],
+  ])('answers %s by saying that the gift is still the guest’s own', async (_kind, getSecondId) => {
+    const { guest, registry, item } = await createSharedRegistry(server);
+    const id = randomUUID();
+    await submitClaimForm(guest, { registry, item, id });
+
+    const { $ } = await submitClaimForm(guest, { registry, item, id: getSecondId(id), message: 'With love' });
+
+    expect($('.alert:not([hidden]) strong').text()).toBe('Your earlier gift is still in your name');
+    expect($('#unsentMessage').text()).toBe('With love');
   });
 
   it('acceptance check 6: refuses the second guest', async () => {
@@ -151,8 +170,8 @@ describe('the claim form', () => {
 });
 
 describe('the pledge form', () => {
-  const createGroupGift = (price) =>
-    createSharedRegistry(server, [{ isGroupGift: true, price }], { paymentInstructions: 'By bank transfer' });
+  const createGroupGift = (price, paymentInstructions = 'By bank transfer') =>
+    createSharedRegistry(server, [{ isGroupGift: true, price }], { paymentInstructions });
 
   it('accepts an amount as typed, then shows how to pay', async () => {
     const { owner, guest, registry, item } = await createGroupGift(200_000);
@@ -161,6 +180,33 @@ describe('the pledge form', () => {
 
     expect((await getItem(owner, item)).amountPledged).toBe(129_950);
     expect($('#paymentInstructions').text()).toBe('By bank transfer');
+  });
+
+  it.each([
+    ['See https://pay.example/p?a=1&b=2.\nThank you <b>', ['https://pay.example/p?a=1&b=2']],
+    ['By pay.me/martin or (www.pay.fr/p)', ['https://pay.me/martin', 'https://www.pay.fr/p']],
+    ['Merci.Je passe : parent@example.com, ftp://pay.fr/p, javascript:alert(1)', []],
+  ])('shows the payment instructions %j unchanged, with the links %j', async (text, expectedUrls) => {
+    const { guest, registry, item } = await createGroupGift(10_000, text);
+
+    const { $ } = await submitClaimForm(guest, { registry, item, amount: '20' });
+
+    expect($('#paymentInstructions').text()).toBe(text);
+    expect(
+      $('#paymentInstructions a')
+        .toArray()
+        .map((link) => link.attribs.href),
+    ).toEqual(expectedUrls);
+  });
+
+  it('does not confirm a resubmission with another amount', async () => {
+    const { guest, registry, item } = await createGroupGift(10_000);
+    const id = randomUUID();
+    await submitClaimForm(guest, { registry, item, id, amount: '20' });
+
+    const { $ } = await submitClaimForm(guest, { registry, item, id, amount: '50' });
+
+    expect($('[data-form-error]').text()).toContain('already sent once');
   });
 
   it.each([

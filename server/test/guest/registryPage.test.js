@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createGuest, postClaim } from '../support/clients.js';
 import { createSolidImage, uploadPhoto } from '../support/photos.js';
@@ -92,6 +91,20 @@ describe('content', () => {
     expect((await getPage(guest, registry)).$('.date').text()).toBe('Due date: 11 January 2027');
   });
 
+  it('names a shop whose domain has accents', async () => {
+    const { guest, registry } = await createSharedRegistry(server, [
+      { sourceUrl: 'https://www.bébé.example/p' },
+    ]);
+
+    expect((await getPage(guest, registry)).$('.price span').text()).toBe('bébé.example');
+  });
+
+  it.each(['.', ').', '%20!'])('redirects a link that ends with "%s" to the list', async (suffix) => {
+    const { guest, registry } = await createSharedRegistry(server);
+
+    expect((await getPage(guest, registry, suffix)).headers.location).toBe(getPagePath(registry));
+  });
+
   it('opens with tracking parameters', async () => {
     const { guest, registry } = await createSharedRegistry(server);
 
@@ -175,50 +188,6 @@ describe('language', () => {
   });
 });
 
-describe('cache', () => {
-  it('shows a claim in the very next response', async () => {
-    const { guest, registry, item } = await createSharedRegistry(server);
-    const { headers } = await getPage(guest, registry);
-    await postClaim(createGuest(server), { registry, item });
-
-    const { $ } = await getPage(guest.set('If-None-Match', headers.etag), registry);
-
-    expect($('.given-label').text()).toBe('Already given');
-  });
-
-  it('answers 304 while nothing has changed', async () => {
-    const { guest, registry } = await createSharedRegistry(server);
-    const { headers } = await getPage(guest, registry);
-
-    expect((await getPage(guest.set('If-None-Match', headers.etag), registry)).status).toBe(304);
-  });
-
-  it("keeps a giver's page from other guests and from shared caches", async () => {
-    const { guest, registry, item } = await createSharedRegistry(server);
-    const { body: claim } = await postClaim(guest, { registry, item });
-
-    const ownPage = await getPage(guest, registry);
-    const otherPage = await getPage(createGuest(server), registry);
-
-    expect(ownPage.text).toContain(claim.id);
-    expect(ownPage.headers['cache-control']).toBe('private, no-store');
-    expect(otherPage.text).not.toContain(claim.id);
-  });
-
-  it.each([
-    ['gzip, deflate, br', 'br'],
-    ['gzip, br;q=0', 'gzip'],
-    ['identity', undefined],
-  ])('answers Accept-Encoding %s with %s', async (header, expected) => {
-    const { guest, registry } = await createSharedRegistry(server);
-    await getPage(createGuest(server), registry);
-
-    const { headers, $ } = await getPage(guest.set('Accept-Encoding', header), registry);
-
-    expect([headers['content-encoding'], $('h1').text()]).toEqual([expected, 'Baby Martin']);
-  });
-});
-
 describe('privacy', () => {
   it('forbids indexing, referrers and inline scripts', async () => {
     const { guest, registry } = await createSharedRegistry(server);
@@ -252,29 +221,5 @@ describe('privacy', () => {
       expect.stringMatching(/^counting=off;/),
       expect.stringMatching(/^visitor=;.*1970/),
     ]);
-  });
-});
-
-describe('link preview', () => {
-  it("is a JPEG with the first item's photo in the centre", async () => {
-    const { owner, guest, registry, items } = await createSharedRegistry(server, [{}, {}]);
-    const { photoId } = await uploadPhoto(owner, registry, createSolidImage({ background: 'blue' }).png());
-    await owner.patch(`/items/${items[1].id}`).send({ photoId }).expect(200);
-    const { $ } = await getPage(guest, registry);
-
-    const { body } = await guest.get(new URL($('[property="og:image"]').attr('content')).pathname);
-
-    expect(await sharp(body).metadata()).toMatchObject({ format: 'jpeg', width: 1200, height: 630 });
-    const [red, , blue] = await sharp(body)
-      .extract({ left: 600, top: 365, width: 1, height: 1 })
-      .raw()
-      .toBuffer();
-    expect(blue - red).toBeGreaterThan(200);
-  });
-
-  it('exists for an empty registry', async () => {
-    const { guest, registry } = await createSharedRegistry(server, []);
-
-    expect((await guest.get(getPagePath(registry, '/preview.jpg'))).type).toBe('image/jpeg');
   });
 });

@@ -1,6 +1,6 @@
 const listCards = (root) => [...root.querySelectorAll('.card')];
 
-/** Gives `page` the card order and visibility that the guest has before their eyes. New cards go last. */
+/** Gives `page` the card order and visibility of the displayed list. New cards go last. */
 export function keepCardPositions(page) {
   const list = page.getElementById('cards');
   if (!list) return;

@@ -23,7 +23,7 @@ function morphPage(page) {
   if (hasLostFocus && focusedSection?.isConnected) moveFocus(focusedSection);
 }
 
-/** Keeps the list equal to the server's markup. Emits `update` after each change, and `end` if the link dies. */
+/** Keeps the list equal to the server's markup. Emits `update` after each change, and `end` after a final page. */
 export function createRegistryPage(messages) {
   const events = new EventTarget();
   let queue = Promise.resolve();

@@ -138,6 +138,12 @@ dialog:not([open]) {
   white-space: pre-line;
 }
 
+.copy-text a {
+  color: var(--primary);
+  font-weight: 600;
+  text-decoration: underline;
+}
+
 #privateLink {
   font-size: 0.7647rem;
   word-break: break-all;

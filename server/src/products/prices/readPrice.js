@@ -1,12 +1,11 @@
-import { getCurrencyDigits, toMinorUnits } from '../../common/currency.js';
+import { DEFAULT_CURRENCY, getCurrencyDigits, toMinorUnits } from '../../common/currency.js';
 import { resolveCurrency } from './currencySymbols.js';
 import { isBareNumber, normalizePriceText, parseNumber, parsePriceText } from './parsePrice.js';
 
-// An amount without a currency counts in cents, like the default currency of an item.
-const DEFAULT_CURRENCY = 'EUR';
 // In metadata, `1.299` is either the standard's decimal point or the shop's group separator.
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}\.\d{3}$/;
 
+// An amount without a currency counts in cents.
 const getDigits = (currency) => getCurrencyDigits(currency ?? DEFAULT_CURRENCY);
 
 /** Shops publish 0 for a product that has no price, so 0 gives null. */
