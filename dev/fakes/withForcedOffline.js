@@ -4,10 +4,18 @@ const sendRequest = getAdapter(axios.defaults.adapter);
 
 /** While `isForcedOffline` is set, `network` reports no connection and every axios request fails, as in airplane mode. */
 export function withForcedOffline(network, settings) {
-  axios.defaults.adapter = async (config) => {
-    if (settings.getState().isForcedOffline)
+  function assertOnline(config) {
+    if (settings.getState().isForcedOffline) {
       throw new AxiosError('forced offline', AxiosError.ERR_NETWORK, config);
-    return sendRequest(config);
+    }
+  }
+
+  axios.defaults.adapter = async (config) => {
+    assertOnline(config);
+    const response = await sendRequest(config);
+    // A response that was in flight is lost too.
+    assertOnline(config);
+    return response;
   };
 
   return {

@@ -14,9 +14,11 @@ export function useLiveRegistry(registryId) {
   useFocusEffect(
     useCallback(() => {
       if (!isPresent) return undefined;
-      const intervalId = setInterval(() => {
+      const refreshInForeground = () => {
         if (AppState.currentState !== 'background') refreshRegistry(registryId);
-      }, POLL_INTERVAL_MS);
+      };
+      refreshInForeground();
+      const intervalId = setInterval(refreshInForeground, POLL_INTERVAL_MS);
       return () => clearInterval(intervalId);
     }, [isPresent, refreshRegistry, registryId]),
   );
