@@ -16,7 +16,7 @@ export function useEmailForm({ defaultEmail, onSend }) {
     defaultValues: { email: defaultEmail ?? '' },
   });
 
-  const handleSend = handleSubmit(async ({ email }) => {
+  const submitForm = handleSubmit(async ({ email }) => {
     try {
       await onSend(email.trim().toLowerCase());
     } catch (error) {
@@ -24,6 +24,11 @@ export function useEmailForm({ defaultEmail, onSend }) {
       setError('email', { message });
     }
   });
+
+  // The keyboard's return key stays active during the request.
+  const handleSend = () => {
+    if (!formState.isSubmitting) submitForm();
+  };
 
   return { control, formState, handleSend };
 }
