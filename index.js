@@ -10,7 +10,7 @@ const { apiUrl, bugsnagApiKey } = readAppConfig();
 
 const services = {
   // First, because Bugsnag reads NetInfo at start, and NetInfo probes a third party until it is configured.
-  ...createDeviceServices({ apiUrl }),
+  ...createDeviceServices(),
   crashReporter: createCrashReporter({ apiKey: bugsnagApiKey }),
   billing: createBilling(),
   push: createPush(),

@@ -20,8 +20,8 @@ export function getDevApiUrl() {
   return globalThis.testApiUrl ?? extra.apiUrl ?? `http://${hostname}:${extra.apiPort}`;
 }
 
-export function createDevServices({ apiUrl, settings }) {
-  const deviceServices = IS_PREVIEW ? createPreviewServices() : createDeviceServices({ apiUrl });
+export function createDevServices(settings) {
+  const deviceServices = IS_PREVIEW ? createPreviewServices() : createDeviceServices();
   return {
     ...deviceServices,
     network: withForcedOffline(deviceServices.network, settings),

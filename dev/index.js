@@ -6,7 +6,7 @@ import DevMenu from './DevMenu';
 
 const apiUrl = getDevApiUrl();
 const settings = createDevSettings();
-const services = createDevServices({ apiUrl, settings });
+const services = createDevServices(settings);
 
 const DevApp = () => (
   <App apiUrl={apiUrl} services={services}>

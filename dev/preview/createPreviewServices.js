@@ -1,14 +1,13 @@
 import { createFakeShareIntent } from '../fakes/createFakeShareIntent';
 import PreviewDatePicker from './PreviewDatePicker';
 
-const TOKEN_KEY = 'preview.token';
 const FILE_KEY_PREFIX = 'preview.file.';
 
-const tokenStore = {
-  getToken: async () => localStorage.getItem(TOKEN_KEY),
-  setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
-};
+const createTokenStore = (key) => ({
+  getToken: async () => localStorage.getItem(key),
+  setToken: async (token) => localStorage.setItem(key, token),
+  deleteToken: async () => localStorage.removeItem(key),
+});
 
 async function readAsDataUrl(uri) {
   const blob = await (await fetch(uri)).blob();
@@ -56,5 +55,6 @@ export const createPreviewServices = () => ({
   network,
   shareIntent: createFakeShareIntent(),
   shareSheet,
-  tokenStore,
+  signedOutTokenStore: createTokenStore('preview.signedOutToken'),
+  tokenStore: createTokenStore('preview.token'),
 });

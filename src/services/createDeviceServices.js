@@ -3,14 +3,15 @@ import { fileStore } from './fileStore';
 import { createNetwork } from './network';
 import { shareIntent } from './shareIntent';
 import { shareSheet } from './shareSheet';
-import { tokenStore } from './tokenStore';
+import { createTokenStore } from './tokenStore';
 
 /** The capabilities that need a phone but no account with a store or a vendor. */
-export const createDeviceServices = ({ apiUrl }) => ({
+export const createDeviceServices = () => ({
   datePicker,
   fileStore,
-  network: createNetwork({ apiUrl }),
+  network: createNetwork(),
   shareIntent,
   shareSheet,
-  tokenStore,
+  signedOutTokenStore: createTokenStore('signedOutToken'),
+  tokenStore: createTokenStore('sessionToken'),
 });

@@ -1,14 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export function createNetwork({ apiUrl }) {
-  // By default NetInfo probes a third party.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.status === 200,
-  });
+export function createNetwork() {
+  // By default NetInfo polls a third party. The app's own failed requests reveal a network that has no internet.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    // `isConnected` is null until it is known. Failed requests reveal a network that has no internet.
+    // `isConnected` is null until it is known.
     subscribe: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   };
 }

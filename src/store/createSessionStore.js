@@ -3,6 +3,7 @@ import { Mutex, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { createApi } from '../api/createApi';
 import { createServerClock } from './createServerClock';
+import { createSessionRevoker } from './createSessionRevoker';
 import { openAccount } from './openAccount';
 import {
   SESSION_KEY,
@@ -28,6 +29,7 @@ export function createSessionStore({ apiUrl, services, storage = AsyncStorage, n
   const store = createStore(() => ({ status: 'restoring', expiredEmail: null, account: null }));
   const clock = createServerClock(now);
   const { auth } = createApi({ apiUrl, clock });
+  const sessionRevoker = createSessionRevoker({ apiUrl, clock, services });
   const transitionMutex = new Mutex();
 
   const getAccount = () => store.getState().account;
@@ -73,6 +75,8 @@ export function createSessionStore({ apiUrl, services, storage = AsyncStorage, n
   }
 
   function openSession(session) {
+    // The server has just answered, so an earlier offline sign-out can be completed.
+    sessionRevoker.resume();
     return runTransition(async () => {
       await getAccount()?.close();
       await saveSession(session).catch(reportError);
@@ -114,18 +118,22 @@ export function createSessionStore({ apiUrl, services, storage = AsyncStorage, n
   }
 
   const actions = {
-    restoreSession: () => runTransition(restoreSession),
+    restoreSession() {
+      sessionRevoker.resume();
+      return runTransition(restoreSession);
+    },
+
     openSession,
     requestCode: ({ email, locale }) => auth.requestSignIn({ email, locale }),
     verifyCode: async ({ email, code }) => openSession(await auth.verifySignIn({ email, code })),
     verifyToken: async (token) => openSession(await auth.verifySignIn({ token })),
 
-    /** Discards whatever is still pending. Offline, the server's session is left to expire. */
+    /** Discards whatever is still pending. Offline, the server's session is revoked once it is reachable. */
     async signOut() {
       const account = getAccount();
       if (!account) return;
       await endSession(account);
-      await account.api.auth.signOut().catch(noop);
+      await sessionRevoker.revokeSession(account.token);
     },
 
     async deleteAccount() {
@@ -137,6 +145,7 @@ export function createSessionStore({ apiUrl, services, storage = AsyncStorage, n
 
   /** Stops all timers and subscriptions. Resolves once storage is up to date. */
   function dispose() {
+    sessionRevoker.stop();
     getAccount()?.close();
     return runTransition(() => getAccount()?.close());
   }

@@ -57,6 +57,7 @@ export async function openAccount({ apiUrl, token, user, services, storage, cloc
   return {
     store: replica.store,
     api,
+    token,
     actions: {
       ...createEditActions({ replica, syncEngine, clock, fileStore: services.fileStore }),
       ...createOnlineActions({ api, replica, syncEngine }),
@@ -65,6 +66,7 @@ export async function openAccount({ apiUrl, token, user, services, storage, cloc
       flushQueue: syncEngine.flushQueue,
       retryMutation,
       discardMutation: (id) => syncEngine.changeQueue((queue) => discardFailure(queue, id)),
+      dismissLostChanges: () => replica.setState({ hasLostChanges: false }),
     },
 
     /** Resolves once storage is up to date. A response that arrives later is ignored. */

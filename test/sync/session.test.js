@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { createOwner, generateEmail, readSignInMail } from '../support/serverApi';
 import { PHOTO_PATH, setUpDevices, waitForState } from './createDevice';
 
@@ -119,6 +120,47 @@ describe('sign-out', () => {
     await device.session.actions.signOut();
 
     await expect(owner.send('GET', '/account')).rejects.toMatchObject({ status: 401 });
+  });
+
+  describe('made offline', () => {
+    async function signOutOffline() {
+      const { device, owner } = await startWithRegistry();
+      device.goOffline();
+      await device.session.actions.signOut();
+      return { device, owner };
+    }
+
+    async function expectRevocation({ device, owner }) {
+      await waitFor(async () => expect(await device.services.signedOutTokenStore.getToken()).toBeNull());
+      await expect(owner.send('GET', '/account')).rejects.toMatchObject({ status: 401 });
+    }
+
+    it('revokes the session once the server is reachable', async () => {
+      const { device, owner } = await signOutOffline();
+
+      device.goOnline();
+
+      await expectRevocation({ device, owner });
+    });
+
+    it('revokes the session after a restart', async () => {
+      const { device, owner } = await signOutOffline();
+
+      await device.restart(() => device.goOnline());
+
+      await expectRevocation({ device, owner });
+    });
+
+    it('leaves the same user’s next session open', async () => {
+      const { device, owner } = await signOutOffline();
+      const renewedOwner = await createOwner({ email: owner.user.email });
+      device.goOnline();
+
+      await device.signIn(renewedOwner);
+
+      await expectRevocation({ device, owner });
+      expect(await renewedOwner.send('GET', '/account')).toMatchObject({ id: owner.user.id });
+    });
   });
 
   it('keeps a late response away from the next account and from storage', async () => {
