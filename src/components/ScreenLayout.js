@@ -1,5 +1,6 @@
 import { useSessionState } from '../hooks/useSession';
 import GradientBackground from './GradientBackground';
+import LostChangesNotice from './LostChangesNotice';
 import SyncBanner from './sync/SyncBanner';
 
 /** The frame of every screen. `children` is one scrolling part or state view, and optionally an AppFab. */
@@ -8,6 +9,7 @@ const ScreenLayout = ({ header, children }) => {
   return (
     <GradientBackground>
       {isSignedIn && <SyncBanner />}
+      {isSignedIn && <LostChangesNotice />}
       {header}
       {children}
     </GradientBackground>

@@ -27,6 +27,7 @@ export function createReplica({ initialData, accountStorage, services: { fileSto
     loadError: null,
     isOnline: true,
     hasStorageError: false,
+    hasLostChanges: initialData.hasLostChanges,
   }));
 
   function setState(changes) {

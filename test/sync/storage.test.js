@@ -41,12 +41,13 @@ describe('an unreadable cache', () => {
   });
 });
 
-it('reports an unreadable queue, and still opens the cache', async () => {
+it('reports an unreadable queue to the user and the crash reporter, and still opens the cache', async () => {
   const { device, owner } = await startWithRegistry();
 
   await device.restart(() => device.records.set(getAccountKeys(owner.user.id).queue, '{'));
 
   expect(device.items).toHaveLength(2);
+  expect(device.state.hasLostChanges).toBe(true);
   expect(device.services.crashReporter.reportError).toHaveBeenCalledTimes(1);
 });
 

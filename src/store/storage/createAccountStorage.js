@@ -55,10 +55,10 @@ export function createAccountStorage({ storage, user, clock, crashReporter }) {
 
   async function loadQueue() {
     const record = await loadRecord(keys.queue, isQueueRecord);
-    if (record === undefined) crashReporter.reportError(new Error('the stored mutation queue is unreadable'));
-    if (!record) return EMPTY_QUEUE;
-    clock.restoreState(record.clock);
-    return record.queue;
+    const hasLostChanges = record === undefined;
+    if (hasLostChanges) crashReporter.reportError(new Error('the stored mutation queue is unreadable'));
+    if (record) clock.restoreState(record.clock);
+    return { queue: record?.queue ?? EMPTY_QUEUE, hasLostChanges };
   }
 
   async function saveRecord(key, record) {
@@ -94,7 +94,7 @@ export function createAccountStorage({ storage, user, clock, crashReporter }) {
 
   return {
     /** An unreadable part of the cache is left out, for the next refresh to fetch. */
-    load: async () => ({ snapshot: await loadSnapshot(), queue: await loadQueue() }),
+    load: async () => ({ snapshot: await loadSnapshot(), ...(await loadQueue()) }),
 
     /**
      * Writes the changed records. The queue is last, so a response is stored before its mutation is dequeued.
