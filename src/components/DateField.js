@@ -23,7 +23,7 @@ const DateField = ({ control, name, validate, label, hint, isClearable = true })
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name, rules: { validate } });
-  // Kept in state because Android's picker reopens whenever its `value` changes identity.
+  // Null while the picker is closed.
   const [pickerDate, setPickerDate] = useState(null);
   const text = value ? formatDate(value) : t('date.choose');
 
