@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { Icon, Menu } from 'react-native-paper';
 import { colors, radii, sizes, spacing } from '../constants/theme';
 import AppIconButton from './AppIconButton';
@@ -15,6 +15,17 @@ import SpringPressable from './SpringPressable';
 const OverflowMenu = ({ actions, label, icon = 'dots-vertical', ...buttonProps }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+
+  // Paper's Menu lets the Android back press through, which would also leave the screen.
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
   const button = (
     <AppIconButton
       icon={icon}
@@ -35,6 +46,8 @@ const OverflowMenu = ({ actions, label, icon = 'dots-vertical', ...buttonProps }
       visible
       anchor={button}
       anchorPosition="bottom"
+      // Edge-to-edge, the anchor's measured position already includes the status bar.
+      statusBarHeight={0}
       overlayAccessibilityLabel={t('close')}
       onDismiss={() => setIsOpen(false)}
       contentStyle={styles.menu}
