@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../constants/theme';
+import { sizes, spacing } from '../constants/theme';
 import AppIconButton from './AppIconButton';
 import AppText from './AppText';
 
@@ -30,7 +30,7 @@ const ScreenHeader = ({ title, isModal, children }) => {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -41,7 +41,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { input: 12, photo: 12, row: 16, card: 20, pill: 999 };
 
-export const sizes = { touchTarget: 44, control: 52, tabBar: 64, fabClearance: 88 };
+export const sizes = { touchTarget: 44, control: 52, header: 56, tabBar: 64, fabClearance: 88 };
 
 export const shadow = { boxShadow: '0 4px 16px rgba(46, 58, 89, 0.08)' };
 

@@ -9,18 +9,19 @@ import RegistryEditorScreen from '../screens/RegistryEditorScreen';
 import SyncIssuesScreen from '../screens/SyncIssuesScreen';
 import UpgradeScreen from '../screens/UpgradeScreen';
 import TabNavigator from './TabNavigator';
-import { useStackOptions } from './useStackOptions';
+import { useModalOptions, useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator();
 
 /** The tabs, and the full-screen forms that slide up over them. */
 const SignedInNavigator = () => {
   const screenOptions = useStackOptions();
+  const modalOptions = useModalOptions();
   useAccountLanguage();
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Group screenOptions={{ animation: 'slide_from_bottom', ...screenOptions }}>
+      <Stack.Group screenOptions={modalOptions}>
         <Stack.Screen name="RegistryEditor" component={RegistryEditorScreen} />
         <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
         <Stack.Screen name="CoOwner" component={CoOwnerScreen} />
