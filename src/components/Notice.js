@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { radii, sizes, spacing, tones } from '../constants/theme';
+import { announceOnIos } from '../utils/announcements';
 import AppText from './AppText';
 import SpringPressable from './SpringPressable';
 
@@ -17,8 +19,14 @@ const DEFAULT_ICONS = {
 const Notice = ({ message, tone = 'primary', icon = DEFAULT_ICONS[tone], action, style }) => {
   const { color, tint } = tones[tone];
   const Container = action ? SpringPressable : View;
+
+  useEffect(() => {
+    if (tone === 'error') announceOnIos(message);
+  }, [message, tone]);
+
   return (
     <Container
+      aria-label={action && `${message} ${action.label}`}
       aria-live="polite"
       onPress={action?.onPress}
       style={[styles.notice, action && styles.pressable, { backgroundColor: tint }, style]}

@@ -1,11 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
+import { announceOnIos } from '../utils/announcements';
 import AppIconButton from './AppIconButton';
 import AppText from './AppText';
 
 const QuantityStepper = ({ label, value, min, max, onChange }) => {
   const { t } = useTranslation();
+
+  const handleChange = (nextValue) => {
+    onChange(nextValue);
+    announceOnIos(String(nextValue));
+  };
+
   return (
     <View style={styles.row}>
       <AppText variant="heading" style={styles.label}>
@@ -17,9 +24,9 @@ const QuantityStepper = ({ label, value, min, max, onChange }) => {
         background="primaryTint"
         label={t('quantity.decrease')}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => handleChange(value - 1)}
       />
-      <AppText variant="heading" align="center" aria-live="polite" style={styles.value}>
+      <AppText variant="heading" align="center" accessibilityLiveRegion="polite" style={styles.value}>
         {value}
       </AppText>
       <AppIconButton
@@ -28,7 +35,7 @@ const QuantityStepper = ({ label, value, min, max, onChange }) => {
         background="primaryTint"
         label={t('quantity.increase')}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => handleChange(value + 1)}
       />
     </View>
   );

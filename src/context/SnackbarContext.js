@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../constants/theme';
+import { announceOnIos } from '../utils/announcements';
 
 const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
@@ -25,6 +26,7 @@ export const SnackbarProvider = ({ children }) => {
   const showSnackbar = useCallback((message, action) => {
     // A new key restarts the timer for a message that replaces another.
     setSnackbar(({ key }) => ({ key: key + 1, isVisible: true, message, action }));
+    announceOnIos(message);
   }, []);
 
   return (
