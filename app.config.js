@@ -4,6 +4,9 @@ const path = require('node:path');
 const resolveAsset = (fileName) => path.join(__dirname, 'assets', fileName);
 const usageTexts = require('./assets/locales/en.json').ios;
 
+// `colors.primary` of src/constants/theme.js, which Node cannot import.
+const PRIMARY_COLOR = '#2563B8';
+
 module.exports = {
   name: 'Nidelle',
   slug: 'nidelle',
@@ -12,6 +15,7 @@ module.exports = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
+  primaryColor: PRIMARY_COLOR,
   icon: resolveAsset('icon.png'),
   locales: { en: './assets/locales/en.json', fr: './assets/locales/fr.json' },
   ios: { bundleIdentifier: 'app.nidelle', config: { usesNonExemptEncryption: false } },
@@ -24,12 +28,22 @@ module.exports = {
     },
     // A restored backup would hold a user's cache and queue without the session that owns them.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries declare these for features that the app does not use. Up to Android 9, the camera needs
+    // WRITE_EXTERNAL_STORAGE.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     [
       'expo-splash-screen',
       { image: resolveAsset('splash-icon.png'), imageWidth: 200, backgroundColor: '#ECE9FB' },
+    ],
+    [
+      '@react-native-community/datetimepicker',
+      { android: { datePicker: { colorAccent: { light: PRIMARY_COLOR } } } },
     ],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
@@ -43,7 +57,7 @@ module.exports = {
     ],
     [
       'expo-notifications',
-      { icon: resolveAsset('notification-icon.png'), color: '#2563B8', defaultChannel: 'default' },
+      { icon: resolveAsset('notification-icon.png'), color: PRIMARY_COLOR, defaultChannel: 'default' },
     ],
     [
       'expo-share-intent',
