@@ -20,6 +20,14 @@
         margin: 0 auto;
         overflow: clip;
       }
+      /* As on a phone: an input has no focus ring of its own, and a multiline one grows with its text. */
+      input,
+      textarea {
+        outline: none;
+      }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

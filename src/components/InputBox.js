@@ -87,8 +87,6 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: 16,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   beforeAccessory: { paddingRight: 0 },

@@ -1,8 +1,8 @@
-import { createContext, use, useCallback, useState } from 'react';
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import AppButton from '../components/AppButton';
 import AppDialog from '../components/AppDialog';
+import { useDialogRequest } from '../hooks/useDialogRequest';
 
 const ConfirmationContext = createContext(null);
 
@@ -15,32 +15,22 @@ export const useConfirmation = () => use(ConfirmationContext);
 
 export const ConfirmationProvider = ({ children }) => {
   const { t } = useTranslation();
-  const [question, setQuestion] = useState(null);
-
-  const requestConfirmation = useCallback((options) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setQuestion({ ...options, resolve }));
-  }, []);
-
-  const handleAnswer = (isConfirmed) => {
-    setQuestion(null);
-    question.resolve(isConfirmed);
-  };
+  const { options: question, openDialog, closeDialog } = useDialogRequest();
 
   return (
-    <ConfirmationContext value={requestConfirmation}>
+    <ConfirmationContext value={openDialog}>
       {children}
       {question && (
-        <AppDialog title={question.title} message={question.message} onDismiss={() => handleAnswer(false)}>
+        <AppDialog title={question.title} message={question.message} onDismiss={() => closeDialog(false)}>
           <AppButton
             variant={question.isDestructive ? 'destructive' : 'primary'}
             label={question.confirmLabel}
-            onPress={() => handleAnswer(true)}
+            onPress={() => closeDialog(true)}
           />
           <AppButton
             variant="text"
             label={question.cancelLabel ?? t('cancel')}
-            onPress={() => handleAnswer(false)}
+            onPress={() => closeDialog(false)}
           />
         </AppDialog>
       )}

@@ -1,14 +1,14 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 /** The state of a dialog that is awaited: `openDialog(options)` resolves to the value passed to `closeDialog`. */
 export function useDialogRequest() {
   const [request, setRequest] = useState(null);
 
-  const openDialog = (options) => {
+  const openDialog = useCallback((options) => {
     Keyboard.dismiss();
     return new Promise((resolve) => setRequest({ options, resolve }));
-  };
+  }, []);
 
   const closeDialog = (result) => {
     setRequest(null);

@@ -1,7 +1,7 @@
-import { useContext } from 'react';
+import { use } from 'react';
 import { useStore } from 'zustand';
 import { SessionContext } from '../context/SessionContext';
 
-export const useSessionState = (selector) => useStore(useContext(SessionContext).store, selector);
+export const useSessionState = (selector) => useStore(use(SessionContext).store, selector);
 
-export const useSessionActions = () => useContext(SessionContext).actions;
+export const useSessionActions = () => use(SessionContext).actions;

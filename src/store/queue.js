@@ -1,5 +1,5 @@
 // Immutable updates of the mutation queue.
-import { isEmptyObject, isEqual, omit, partition } from 'es-toolkit';
+import { isEmptyObject, omit, partition } from 'es-toolkit';
 import { getDefinition } from './mutations/mutationDefinitions';
 import { PHOTO_ID_FIELDS } from './mutations/photoMutations';
 import { findById, removeById } from './snapshot';
@@ -28,7 +28,7 @@ function getReferencedIds({ targetId, registryId, itemId, fields }) {
 const hasOperation = (mutation, operation) => getDefinition(mutation).operation === operation;
 
 /** The app reports the time zone by itself, so that mutation is neither counted as a change nor listed as failed. */
-export const isUserChange = ({ fields }) => !isEqual(Object.keys(fields), ['timeZone']);
+export const isUserChange = ({ fields }) => !fields.timeZone || Object.keys(fields).length > 1;
 
 /** Splits the other pending mutations into those that need what `mutation` creates, even indirectly, and the rest. */
 function splitDependants(queue, mutation) {

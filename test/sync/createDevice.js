@@ -110,15 +110,6 @@ export async function createDevice({ clockSkewMs = 0, records = new Map() } = {}
   return device;
 }
 
-/** Adds a new user to `registry`, and returns that user. */
-export async function addCoOwner(owner, registry) {
-  const coOwner = await createOwner();
-  await owner.send('PUT', `/registries/${registry.id}/invitation`, { email: coOwner.user.email });
-  const { invitations } = await coOwner.send('GET', '/invitations');
-  await coOwner.send('POST', `/invitations/${invitations[0].id}/accept`);
-  return coOwner;
-}
-
 /** Call it once in a test file. The devices that it starts are stopped after each test. */
 export function setUpDevices() {
   const devices = [];

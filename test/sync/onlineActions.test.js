@@ -1,5 +1,6 @@
 import { createClaim, createOwner } from '../support/serverApi';
-import { addCoOwner, setUpDevices } from './createDevice';
+import { addCoOwner } from '../support/sharedRegistry';
+import { setUpDevices } from './createDevice';
 
 const { startDevice, startWithRegistry } = setUpDevices();
 

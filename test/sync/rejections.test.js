@@ -1,6 +1,7 @@
 import { MAX_SERVER_ERROR_COUNT } from '../../src/store/createQueueRunner';
 import { createOwner } from '../support/serverApi';
-import { PHOTO_PATH, addCoOwner, setUpDevices } from './createDevice';
+import { addCoOwner } from '../support/sharedRegistry';
+import { PHOTO_PATH, setUpDevices } from './createDevice';
 import { createProblemResponse } from './startProxy';
 
 const { startDevice, startWithRegistry } = setUpDevices();

@@ -1,6 +1,7 @@
 import { delay, intersection, pick, uniq, without } from 'es-toolkit';
 import { createOwner } from '../support/serverApi';
-import { addCoOwner, createDevice } from './createDevice';
+import { addCoOwner } from '../support/sharedRegistry';
+import { createDevice } from './createDevice';
 import { HANDLERS } from './startProxy';
 
 const getIds = (items) => items.map((item) => item.id);

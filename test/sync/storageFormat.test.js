@@ -15,7 +15,7 @@ it('opens the records of storage format 1 whole, with a pending mutation of each
   expect(device.state).toMatchObject({
     hasLoaded: true,
     pendingCount: 14,
-    user: { email: 'parent@example.com', displayName: 'Camille' },
+    user: { email: 'parent@example.com', displayName: 'Parent' },
     registries: [
       {
         title: 'Baby Martin',

@@ -31,7 +31,7 @@ import { REGISTRY_MUTATIONS } from './registryMutations';
  */
 
 /** @type {Record<string, MutationDefinition>} */
-export const MUTATION_DEFINITIONS = {
+const MUTATION_DEFINITIONS = {
   ...ACCOUNT_MUTATIONS,
   ...CHECKLIST_MUTATIONS,
   ...CLAIM_MUTATIONS,
