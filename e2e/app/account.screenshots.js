@@ -1,23 +1,23 @@
 const { createDemoOwner, createOwner, generateEmail } = require('../../test/support/serverApi');
 const { openApp, setDevSettings } = require('../support/appPreview');
+const { clickButton } = require('../support/registryNavigation');
 const { createLongText, defineScreenshots } = require('../support/screenshots');
-
-const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
+const { clickRow, openTab } = require('../support/tabNavigation');
 
 async function openAccountTab(page, t, owner) {
   await openApp(page, { owner });
-  await page.getByRole('tab', { name: t('common:tabs.AccountTab') }).click();
+  await openTab(page, t, 'AccountTab');
 }
 
 defineScreenshots('account', async ({ page, t, locale, hasLongTexts, capture }) => {
-  const email = (hasLongTexts ? 'marie-charlotte.de-la-fontaine.' : '') + generateEmail();
+  const email = (hasLongTexts ? 'liste.de.naissance.des.parents.' : '') + generateEmail();
   const owner = await createOwner({ email, locale });
   const registry = await owner.createRegistry();
   await owner.send('PATCH', `/registries/${registry.id}`, { hideClaims: true });
   await openAccountTab(page, t, owner);
   await capture('account');
 
-  await clickButton(page, t('account:language.title'));
+  await clickRow(page, t('account:language.title'));
   await capture('account-language');
   await clickButton(page, t('common:cancel'));
 
@@ -26,8 +26,8 @@ defineScreenshots('account', async ({ page, t, locale, hasLongTexts, capture }) 
   await clickButton(page, t('common:reveal.cancel'));
 
   await setDevSettings(page, { isForcedOffline: true });
-  await clickButton(page, t('account:name.title'));
-  await page.getByLabel(t('account:name.label')).fill(hasLongTexts ? createLongText(60) : 'Camille');
+  await clickRow(page, t('account:name.title'));
+  await page.getByLabel(t('account:name.label')).fill(hasLongTexts ? createLongText(60) : 'Maman');
   await capture('account-name');
   await page.keyboard.press('Enter');
   await page.getByRole('button', { name: t('account:deletion.action') }).scrollIntoViewIfNeeded();

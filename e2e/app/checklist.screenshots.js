@@ -1,13 +1,12 @@
 const { createDemoOwner, createOwner } = require('../../test/support/serverApi');
 const { openApp, setDevSettings } = require('../support/appPreview');
+const { clickButton } = require('../support/registryNavigation');
 const { createLongText, defineScreenshots } = require('../support/screenshots');
+const { clickRow, openTab } = require('../support/tabNavigation');
 
 const isChecklistUrl = (url) => url.pathname === '/checklist';
 
-const openTab = (page, t) => page.getByRole('tab', { name: t('common:tabs.ChecklistTab') }).click();
-
 defineScreenshots('checklist', async ({ page, t, locale, hasLongTexts, capture }) => {
-  const clickButton = (name) => page.getByRole('button', { name }).last().click();
   const owner = await createDemoOwner({ locale });
   const { entries } = await owner.send('GET', '/checklist');
   const entry = entries.filter(({ category }) => category === 'hospital_bag')[2];
@@ -16,26 +15,26 @@ defineScreenshots('checklist', async ({ page, t, locale, hasLongTexts, capture }
   await owner.send('PATCH', `/checklist/${entry.id}`, { label, linkedItemId: item.id });
 
   await openApp(page, { owner });
-  await openTab(page, t);
+  await openTab(page, t, 'ChecklistTab');
   await page.getByRole('button', { name: t('checklist:send.title') }).waitFor();
   await capture('checklist');
 
-  await clickButton(t('checklist:send.title'));
+  await clickButton(page, t('checklist:send.title'));
   await capture('checklist-send');
-  await clickButton(t('common:cancel'));
+  await clickButton(page, t('common:cancel'));
 
   const category = t('common:categories.hospital_bag');
-  await clickButton(category);
+  await clickRow(page, category);
   await capture('checklist-expanded');
 
-  await clickButton(t('checklist:entry.actions', { label }));
+  await clickButton(page, t('checklist:entry.actions', { label }));
   await capture('checklist-menu');
   await page.getByRole('menuitem', { name: t('common:delete') }).click();
   await capture('checklist-undo');
-  await clickButton(t('checklist:entry.undo'));
+  await clickButton(page, t('checklist:entry.undo'));
 
   await setDevSettings(page, { isForcedOffline: true });
-  await clickButton(t('checklist:add.actionLabel', { category }));
+  await clickButton(page, t('checklist:add.actionLabel', { category }));
   await page
     .getByRole('dialog')
     .getByRole('button', { name: t('checklist:add.submit') })
@@ -53,7 +52,7 @@ defineScreenshots('checklist states', async ({ page, t, locale, capture }) => {
   const interceptedRoute = new Promise((resolve) => page.route(isChecklistUrl, resolve, { times: 1 }));
 
   await openApp(page, { owner });
-  await openTab(page, t);
+  await openTab(page, t, 'ChecklistTab');
   await capture('checklist-loading');
 
   await page.route(isChecklistUrl, (route) => route.abort());

@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { delay } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { openRegistryScreen } from '../navigation/openScreen';
 import { useAccountActions, useAccountState } from './useAccount';
 import { usePushRegistration } from './usePushRegistration';
+
+// A tap waits for the refresh, so that its screen opens up to date, but not on a slow connection.
+const REFRESH_TIMEOUT_MS = 1500;
 
 function openPushTarget(navigation, { type, registryId, itemId }) {
   if (type === 'dailySummary') return openRegistryScreen(navigation, 'Stats', { registryId });
@@ -26,7 +30,7 @@ export function usePushNotifications() {
     () =>
       push.onReceive(async ({ data, isTapped }) => {
         if (!data?.registryId) return;
-        await refreshRegistry(data.registryId);
+        await Promise.race([refreshRegistry(data.registryId), delay(REFRESH_TIMEOUT_MS)]);
         if (isTapped) openPushTarget(navigation, data);
       }),
     [navigation, push, refreshRegistry],

@@ -1,7 +1,13 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useAccountState } from './useAccount';
+import { useForegroundEffect } from './useForegroundEffect';
 
-/** Loads data that is not cached, again whenever `load` changes. `data` stays while a reload runs or fails. */
+/**
+ * Loads data that is not cached, again when `load` changes, when the app returns to the foreground, and when the
+ * connection returns after a failure. `data` stays while a reload runs or fails.
+ */
 export function useRemoteData(load) {
+  const isOnline = useAccountState((state) => state.isOnline);
   const [result, setResult] = useState({ data: null, error: null });
 
   const reload = useCallback(
@@ -13,9 +19,12 @@ export function useRemoteData(load) {
     [load],
   );
 
+  useForegroundEffect(reload);
+
+  const retryAfterError = useEffectEvent(() => result.error && reload());
   useEffect(() => {
-    reload();
-  }, [reload]);
+    if (isOnline) retryAfterError();
+  }, [isOnline]);
 
   return { ...result, reload };
 }

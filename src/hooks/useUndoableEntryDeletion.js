@@ -8,7 +8,7 @@ import { useAccountActions } from './useAccount';
 import { useStableCallback } from './useStableCallback';
 
 // Must exceed the duration of a snackbar that has an action, with its transitions.
-const DELETION_DELAY_MS = 8000;
+export const DELETION_DELAY_MS = 8000;
 const MAX_SNACKBAR_LABEL_LENGTH = 40;
 
 function truncateLabel(label) {

@@ -42,7 +42,9 @@ describe('plan and settings', () => {
   it('shows the end date of Plus', async () => {
     await openAccount(await createOwner({ isPremium: true }));
 
-    expect(await screen.findByText(/^Plus until (1 January 2100|31 December 2099)$/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Nidelle Plus until (1 January 2100|31 December 2099)$/),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Notifications' })).not.toHaveTextContent(/Plus/);
   });
 
@@ -50,9 +52,9 @@ describe('plan and settings', () => {
     const owner = await createOwner();
     await openAccount(owner);
 
-    await saveName(' Camille ');
+    await saveName(' Mum ');
 
-    await waitFor(async () => expect((await getAccount(owner)).displayName).toBe('Camille'));
+    await waitFor(async () => expect((await getAccount(owner)).displayName).toBe('Mum'));
   });
 
   it('changes the language of the app and of the account', async () => {
@@ -119,11 +121,11 @@ describe('sign-out', () => {
     const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
     const owner = await createOwner();
     const { services } = await openAccount(owner);
-    await saveName('Camille');
+    await saveName('Mum');
 
     await press('Sign out');
     await screen.findByText('Sign out of Nidelle?');
-    expect((await getAccount(owner)).displayName).toBe('Camille');
+    expect((await getAccount(owner)).displayName).toBe('Mum');
     await press('Yes, sign out');
 
     await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
@@ -136,20 +138,20 @@ describe('sign-out', () => {
     const owner = await createOwner();
     const { setOffline } = await openAccount(owner);
     await setOffline(true);
-    await saveName('Camille');
+    await saveName('Mum');
 
     await press('Sign out');
     await screen.findByText('1 change isn’t saved yet');
     await press('Stay signed in');
     await setOffline(false);
 
-    await waitFor(async () => expect((await getAccount(owner)).displayName).toBe('Camille'));
+    await waitFor(async () => expect((await getAccount(owner)).displayName).toBe('Mum'));
   });
 
   it('counts a change that the server rejected', async () => {
     await openAccount(await createOwner());
     // The server refuses a NUL character, which the form lets through.
-    await saveName('Cam\u0000ille');
+    await saveName('M\u0000um');
 
     await press('Sign out');
 

@@ -1,26 +1,22 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AppState } from 'react-native';
 import { openTab } from '../../test/support/openTab';
 import { press, renderApp, typeText } from '../../test/support/renderApp';
 import { createOwner } from '../../test/support/serverApi';
 import { LIMITS } from '../api/generated/limits';
+import { DELETION_DELAY_MS } from '../hooks/useUndoableEntryDeletion';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   selectionAsync: jest.fn(async () => {}),
 }));
 
-const MAX_ENTRY_COUNT = LIMITS.maxChecklistEntries;
-
 const listEntries = async (owner) => (await owner.send('GET', '/checklist')).entries;
 
 const findEntry = async (owner, label) => (await listEntries(owner)).find((entry) => entry.label === label);
 
 const findCheckbox = (name) => screen.findByRole('checkbox', { name });
-
-const waitUntilDeleted = (owner, label) =>
-  waitFor(async () => expect(await findEntry(owner, label)).toBeUndefined());
 
 async function openHospitalBag(owner) {
   const app = await renderApp({ owner });
@@ -98,7 +94,7 @@ describe('progress and registry', () => {
 
   it('shows the all-done state after the last tick', async () => {
     const otherEntries = (await listEntries(owner)).filter((entry) => entry.label !== 'Birth plan');
-    for (const { id } of otherEntries) await owner.send('PATCH', `/checklist/${id}`, { done: true });
+    await Promise.all(otherEntries.map(({ id }) => owner.send('PATCH', `/checklist/${id}`, { done: true })));
     await openHospitalBag(owner);
 
     await press('Birth plan', 'checkbox');
@@ -132,9 +128,7 @@ describe('progress and registry', () => {
 });
 
 describe('editing', () => {
-  afterEach(() => {
-    LIMITS.maxChecklistEntries = MAX_ENTRY_COUNT;
-  });
+  afterEach(() => jest.restoreAllMocks());
 
   it('adds an entry to its category', async () => {
     await openHospitalBag(owner);
@@ -174,7 +168,7 @@ describe('editing', () => {
   it('explains the entry limit in place of "Add your own", until an entry is deleted', async () => {
     // Lowered, since creating 1,000 entries through the API is slow.
     const { length } = await listEntries(owner);
-    LIMITS.maxChecklistEntries = length;
+    jest.replaceProperty(LIMITS, 'maxChecklistEntries', length);
     await openHospitalBag(owner);
     expect(await screen.findByText(`holds up to ${length} entries`, { exact: false })).toBeOnTheScreen();
     expect(screen.queryByText('Add your own')).toBeNull();
@@ -200,10 +194,15 @@ describe('deleting', () => {
 
   it('deletes the entry when the offer to undo ends', async () => {
     await openHospitalBag(owner);
+    await press('Actions for Birth plan');
+    const deleteAction = await screen.findByRole('menuitem', { name: 'Delete' });
+    jest.useFakeTimers();
 
-    await selectAction('Birth plan', 'Delete');
+    await fireEvent.press(deleteAction);
+    await act(() => jest.advanceTimersByTimeAsync(DELETION_DELAY_MS));
+    jest.useRealTimers();
 
-    await waitUntilDeleted(owner, 'Birth plan');
+    await waitFor(async () => expect(await findEntry(owner, 'Birth plan')).toBeUndefined());
   });
 
   // The undo timeout would also delete the entry, so these read the offline banner without waiting.

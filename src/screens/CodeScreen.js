@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppButton from '../components/AppButton';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
@@ -14,8 +14,7 @@ import { fonts, spacing } from '../constants/theme';
 import { useSnackbar } from '../context/SnackbarContext';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { useSessionActions } from '../hooks/useSession';
-
-const CODE_LENGTH = 6;
+import { CODE_LENGTH, parseCode } from '../utils/signInCode';
 
 const CodeScreen = ({ route }) => {
   const { email } = route.params;
@@ -41,7 +40,7 @@ const CodeScreen = ({ route }) => {
   };
 
   const handleChange = (text) => {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = parseCode(text, errorMessage && code.length === CODE_LENGTH ? code : undefined);
     setCode(digits);
     if (digits.length === CODE_LENGTH && digits !== code) submitCode(digits);
   };
@@ -56,13 +55,18 @@ const CodeScreen = ({ route }) => {
   return (
     <ScreenLayout header={<ScreenHeader />}>
       <FormContent>
-        <Illustration name="envelope" size={120} hasHalo />
+        <Illustration name="envelope" size={104} hasHalo />
         <AppText variant="display" role="heading" align="center">
           {t('code.title')}
         </AppText>
-        <AppText color="secondaryText" align="center" style={styles.message}>
-          {t('code.message', { email })}
-        </AppText>
+        <View accessible style={styles.message}>
+          <AppText color="secondaryText" align="center">
+            {t('code.message')}
+          </AppText>
+          <AppText variant="bodyStrong" align="center">
+            {email}
+          </AppText>
+        </View>
         <Card>
           <FieldFrame label={t('code.label')} hint={t('code.hint')} error={errorMessage}>
             <InputBox
@@ -91,13 +95,16 @@ const CodeScreen = ({ route }) => {
             onPress={handleResend}
           />
         </Card>
+        <AppText variant="caption" color="secondaryText" align="center">
+          {t('code.spamHint')}
+        </AppText>
       </FormContent>
     </ScreenLayout>
   );
 };
 
 const styles = StyleSheet.create({
-  message: { marginBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  message: { marginBottom: spacing.sm },
   code: { fontFamily: fonts.bold, fontSize: 28, letterSpacing: 10, textAlign: 'center' },
 });
 

@@ -50,6 +50,34 @@ describe('the settings', () => {
   });
 });
 
+describe('without a push gateway', () => {
+  async function openAccountWithoutGateway() {
+    const { token, user } = (await createOwner()).session;
+    // Offline, so that the test server, which has a gateway, does not replace this user.
+    const session = { token, user: { ...user, isPushAvailable: false } };
+    await renderApp({ owner: { session }, settings: { isForcedOffline: true } });
+    await press('Account');
+  }
+
+  it('the settings say that notifications are unavailable, and do not offer Upgrade', async () => {
+    await openAccountWithoutGateway();
+
+    await press(/^Notifications/);
+
+    expect(await screen.findByText('Notifications are unavailable')).toBeOnTheScreen();
+    expect(screen.queryByText('Discover Nidelle Plus')).not.toBeOnTheScreen();
+  });
+
+  it('Upgrade does not promise notifications', async () => {
+    await openAccountWithoutGateway();
+
+    await press(/^Nidelle Plus/);
+
+    expect(await screen.findByText('Unlimited registries')).toBeOnTheScreen();
+    expect(screen.queryByText('Know the moment a gift is chosen')).not.toBeOnTheScreen();
+  });
+});
+
 describe('a push', () => {
   it('acceptance check 10: is sent to this phone after a claim, once push is allowed', async () => {
     const { owner, registry, item, services } = await openSettings();

@@ -2,15 +2,20 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { press, renderApp } from '../../test/support/renderApp';
 import { createClaim, createOwner, sendAnonymously } from '../../test/support/serverApi';
 
-async function openStats({ isPremium = true, hideClaims = false } = {}) {
+async function openRegistry({ isPremium = true, hideClaims = false } = {}) {
   const owner = await createOwner({ isPremium });
   const registry = await owner.createRegistry();
   await createClaim(registry, await owner.createItem(registry, { price: 1000, quantityWanted: 3 }));
   await owner.createItem(registry, { name: 'Muslins' });
   await owner.send('PATCH', `/registries/${registry.id}`, { hideClaims });
   await sendAnonymously('POST', `/public/${registry.shareSlug}/views`);
-  await renderApp({ owner });
+  const app = await renderApp({ owner });
   await press(/Baby Martin/);
+  return app;
+}
+
+async function openStats(options) {
+  await openRegistry(options);
   await press('Stats');
 }
 
@@ -55,6 +60,17 @@ it('hides the gift figures while the surprise is kept', async () => {
 
   expect(await screen.findByText(/Gift figures are hidden/)).toBeOnTheScreen();
   expect(screen.queryByText('Given by value')).not.toBeOnTheScreen();
+});
+
+it('loads by itself when the connection returns', async () => {
+  const { setOffline } = await openRegistry();
+  await setOffline(true);
+  await press('Stats');
+  await screen.findByText('You’re offline');
+
+  await setOffline(false);
+
+  expect(await findChart()).toBeOnTheScreen();
 });
 
 it('leads a free user through Upgrade to the statistics', async () => {

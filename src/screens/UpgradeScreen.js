@@ -15,9 +15,12 @@ import { useAccountState } from '../hooks/useAccount';
 import { useFormatters } from '../hooks/useFormatters';
 import { playSuccessHaptic } from '../utils/haptics';
 
-/** `returnTo` is the route that the user was heading for. Without it, a purchase returns to the previous screen. */
+/**
+ * `returnTo` is the route that the user was heading for. Without it, a purchase returns to the previous screen.
+ * `isRegistryLimitReached` says that the free tier's limit opened this screen.
+ */
 const UpgradeScreen = ({ navigation, route }) => {
-  const { returnTo } = route.params ?? {};
+  const { returnTo, isRegistryLimitReached } = route.params ?? {};
   const { t } = useTranslation('paid');
   const { formatDate } = useFormatters();
   const showSnackbar = useSnackbar();
@@ -45,10 +48,10 @@ const UpgradeScreen = ({ navigation, route }) => {
             Nidelle Plus
           </AppText>
           <AppText color="secondaryText" align="center">
-            {t('upgrade.tagline')}
+            {t(isRegistryLimitReached && !user.isPremium ? 'upgrade.limitTagline' : 'upgrade.tagline')}
           </AppText>
         </View>
-        <BenefitList />
+        <BenefitList isPushAvailable={user.isPushAvailable} />
         {user.isPremium ? (
           <>
             <Notice
@@ -58,7 +61,7 @@ const UpgradeScreen = ({ navigation, route }) => {
             <AppButton label={t('common:done')} onPress={handleContinue} />
           </>
         ) : (
-          <OfferPicker onSuccess={handleSuccess} />
+          <OfferPicker isRegistryLimitReached={isRegistryLimitReached} onSuccess={handleSuccess} />
         )}
       </ScrollContent>
     </ScreenLayout>

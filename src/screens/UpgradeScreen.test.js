@@ -97,10 +97,27 @@ describe('restoring', () => {
   });
 });
 
-it('says that nothing is on sale with the production Billing', async () => {
-  await openUpgrade({ services: { billing: createBilling() } });
+describe('with the production Billing', () => {
+  it('says that nothing is on sale, and leads back', async () => {
+    await openUpgrade({ services: { billing: createBilling() } });
+    await screen.findByText('Subscriptions are not on sale yet');
 
-  expect(await screen.findByText(/Subscriptions are not on sale yet/)).toBeOnTheScreen();
+    await press('Continue for free');
+
+    expect(await screen.findByText('Free plan')).toBeOnTheScreen();
+  });
+
+  it('leads a user at the limit to the registry that they can archive', async () => {
+    const owner = await createOwner();
+    await owner.createRegistry();
+    await renderApp({ owner, services: { billing: createBilling() } });
+    await press('New registry');
+    await screen.findByText(/you can archive “Baby Martin”/);
+
+    await press('Open my registry');
+
+    expect(await screen.findByText('Paste a product link to add your first item')).toBeOnTheScreen();
+  });
 });
 
 it('tells a subscriber when the subscription ends', async () => {

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { clamp } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppButton from '../components/AppButton';
@@ -10,40 +10,32 @@ import Illustration from '../components/Illustration';
 import Notice from '../components/Notice';
 import ScreenLayout from '../components/ScreenLayout';
 import { spacing } from '../constants/theme';
-import { useErrorMessage } from '../hooks/useErrorMessage';
+import { useEmailForm } from '../hooks/useEmailForm';
 import { useSessionActions, useSessionState } from '../hooks/useSession';
 
+const MIN_LOGO_SIZE = 96;
 const MAX_LOGO_SIZE = 200;
-const LOGO_HEIGHT_RATIO = 0.22;
+// The texts, the form and the system bars. On a short phone the logo shrinks, so that they fit.
+const RESERVED_HEIGHT = 520;
 
 const WelcomeScreen = ({ navigation }) => {
   const { t, i18n } = useTranslation('signIn');
   const expiredEmail = useSessionState((state) => state.expiredEmail);
   const { requestCode } = useSessionActions();
-  const getErrorMessage = useErrorMessage();
-  const windowHeight = useWindowDimensions().height;
-  const { control, handleSubmit, setError, formState } = useForm({
-    mode: 'onTouched',
-    defaultValues: { email: expiredEmail ?? '' },
-  });
-
-  const handleSend = handleSubmit(async (values) => {
-    const email = values.email.trim().toLowerCase();
-    try {
+  const logoSize = clamp(useWindowDimensions().height - RESERVED_HEIGHT, MIN_LOGO_SIZE, MAX_LOGO_SIZE);
+  const { control, formState, handleSend } = useEmailForm({
+    defaultEmail: expiredEmail,
+    async onSend(email) {
       await requestCode({ email, locale: i18n.language });
       navigation.navigate('Code', { email });
-    } catch (error) {
-      const message =
-        error.code === 'invalid_request' ? t('common:validation.email') : getErrorMessage(error);
-      setError('email', { message });
-    }
+    },
   });
 
   return (
     <ScreenLayout>
       <FormContent>
         <View style={styles.hero}>
-          <Illustration name="logo" size={Math.min(MAX_LOGO_SIZE, windowHeight * LOGO_HEIGHT_RATIO)} />
+          <Illustration name="logo" size={logoSize} />
           <AppText variant="brand" role="heading" maxFontSizeMultiplier={1.3}>
             Nidelle
           </AppText>

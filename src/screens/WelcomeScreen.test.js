@@ -1,12 +1,30 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { press, renderApp, typeText } from '../../test/support/renderApp';
-import { generateEmail, readSignInMail, sendAnonymously } from '../../test/support/serverApi';
+import { createOwner, generateEmail, readSignInMail, sendAnonymously } from '../../test/support/serverApi';
+import { ApiError } from '../api/ApiError';
 
 jest.mock('expo-linking', () => ({
   getInitialURL: jest.fn(async () => null),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
+
+// Called before each request for a code. If it throws, the request is not sent.
+const mockOnCodeRequest = jest.fn();
+jest.mock('../api/authApi', () => ({
+  createAuthApi(client) {
+    const authApi = jest.requireActual('../api/authApi').createAuthApi(client);
+    return {
+      ...authApi,
+      async requestSignIn(body) {
+        await mockOnCodeRequest();
+        return authApi.requestSignIn(body);
+      },
+    };
+  },
+}));
+
+beforeEach(() => mockOnCodeRequest.mockReset());
 
 const findTabs = () => screen.findByLabelText('Checklist');
 
@@ -17,6 +35,13 @@ async function requestCode() {
   await press('Send me a code');
   await screen.findByText('Check your e-mail');
   return email;
+}
+
+async function submitWrongCode(code) {
+  const wrongCode = code === '000000' ? '000001' : '000000';
+  await typeText('Your code', wrongCode);
+  await screen.findByText('This code is wrong or has expired.');
+  return wrongCode;
 }
 
 async function requestMagicLink() {
@@ -45,6 +70,42 @@ describe('signing in with a code', () => {
     expect(screen.getByLabelText('Your e-mail')).toHaveDisplayValue('parent@example.com');
   });
 
+  it('explains an outage of the mail server, then sends the code on a retry', async () => {
+    mockOnCodeRequest.mockRejectedValueOnce(
+      new ApiError('SMTP is down', { code: 'mail_unavailable', status: 503 }),
+    );
+    await renderApp();
+    await typeText('Your e-mail', generateEmail());
+
+    await press('Send me a code');
+    await screen.findByText(/We couldn’t send the e-mail/);
+    await press('Send me a code');
+
+    expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+  });
+
+  it('ignores the return key while the code is being requested', async () => {
+    mockOnCodeRequest.mockReturnValue(new Promise(() => {}));
+    await renderApp();
+    await typeText('Your e-mail', generateEmail());
+    await press('Send me a code');
+    await screen.findByRole('button', { name: 'Send me a code', busy: true });
+
+    await fireEvent(screen.getByLabelText('Your e-mail'), 'submitEditing');
+
+    expect(mockOnCodeRequest).toHaveBeenCalledTimes(1);
+  });
+
+  it('asks to sign in again, with the address filled in, when the session has expired', async () => {
+    const owner = await createOwner();
+    await owner.send('POST', '/auth/sign-out');
+
+    await renderApp({ owner });
+
+    expect(await screen.findByText(/Please sign in again. Your unsaved changes/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your e-mail')).toHaveDisplayValue(owner.user.email);
+  });
+
   it('signs in as soon as the code is pasted, with a space', async () => {
     const { code } = await readSignInMail(await requestCode());
 
@@ -53,11 +114,18 @@ describe('signing in with a code', () => {
     expect(await findTabs()).toBeOnTheScreen();
   });
 
+  it('accepts the right code pasted after a wrong one', async () => {
+    const { code } = await readSignInMail(await requestCode());
+    const wrongCode = await submitWrongCode(code);
+
+    await typeText('Your code', wrongCode + code);
+
+    expect(await findTabs()).toBeOnTheScreen();
+  });
+
   it('accepts a resent code after a wrong one', async () => {
     const email = await requestCode();
-    const { code } = await readSignInMail(email);
-    await typeText('Your code', code === '000000' ? '000001' : '000000');
-    await screen.findByText('This code is wrong or has expired.');
+    await submitWrongCode((await readSignInMail(email)).code);
 
     await press('Resend the code');
     await screen.findByText('We sent you a new code.');

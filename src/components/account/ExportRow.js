@@ -25,13 +25,18 @@ const ExportRow = () => {
     });
 
   const { run, isRunning, isOnline } = useOnlineAction(async () => {
-    if (hasHiddenClaims && !(await confirmReveal())) return;
     await flushQueue();
     const { url } = await api.account.createExportLink();
     // The system browser has a download manager on both platforms, unlike the in-app browser of iOS.
     await Linking.openURL(url);
     showSnackbar(t('export.opened'));
   });
+
+  const handlePress = async () => {
+    // Offline there is nothing to confirm: `run` only gives the reason.
+    if (isOnline && hasHiddenClaims && !(await confirmReveal())) return;
+    await run();
+  };
 
   return (
     <SettingsRow
@@ -42,7 +47,7 @@ const ExportRow = () => {
       aria-busy={isRunning}
       accessory={isRunning && <ActivityIndicator color={colors.primary} />}
       hasChevron={isOnline && !isRunning}
-      onPress={() => run()}
+      onPress={handlePress}
     />
   );
 };

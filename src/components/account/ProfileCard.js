@@ -13,7 +13,9 @@ const ProfileCard = ({ user }) => {
     <Card style={styles.card}>
       <Illustration name="logo" size={56} />
       <View style={styles.texts}>
-        <AppText variant="heading">{user.email}</AppText>
+        <AppText variant="bodyStrong" selectable>
+          {user.email}
+        </AppText>
         <AppText variant="caption" color="secondaryText">
           {user.isPremium ? t('plan.plus', { date: formatDate(user.premiumUntil) }) : t('plan.free')}
         </AppText>

@@ -18,7 +18,7 @@ const EntryRow = ({ entry, isOnList, onToggle, onAddToRegistry, onOpenItem, onRe
     { label: t('entry.rename'), icon: 'pencil-outline', onPress: () => onRename(entry) },
     {
       label: t('common:delete'),
-      icon: 'delete-outline',
+      icon: 'trash-can-outline',
       isDestructive: true,
       onPress: () => onDelete(entry),
     },

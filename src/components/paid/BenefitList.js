@@ -8,11 +8,13 @@ const BENEFITS = [
   { name: 'notifications', icon: 'bell', tone: 'accent' },
 ];
 
-const BenefitList = () => {
+/** Notifications are promised only if the server can send them. */
+const BenefitList = ({ isPushAvailable }) => {
   const { t } = useTranslation('paid');
+  const benefits = BENEFITS.filter(({ name }) => isPushAvailable || name !== 'notifications');
   return (
     <RowGroup>
-      {BENEFITS.map(({ name, icon, tone }) => (
+      {benefits.map(({ name, icon, tone }) => (
         <SettingsRow
           key={name}
           icon={icon}

@@ -3,19 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import AppText from '../AppText';
 import Card from '../Card';
 import StatusChip from '../StatusChip';
 
+const MIN_WIDTH = 130;
+
 const OfferCard = ({ offer, savingPercentage, isSelected, onSelect }) => {
   const { t } = useTranslation('paid');
   const { formatMoney } = useFormatters();
+  const flexBasis = useScaledWidth(MIN_WIDTH);
   return (
     <Card
       role="radio"
       aria-checked={isSelected}
       onPress={onSelect}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, { flexBasis }, isSelected && styles.selected]}
     >
       <View style={styles.titleRow}>
         <AppText variant="heading" style={styles.title}>
@@ -42,7 +46,7 @@ const OfferCard = ({ offer, savingPercentage, isSelected, onSelect }) => {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexShrink: 1,
     alignItems: 'flex-start',
     gap: spacing.xs,
     padding: spacing.md + 2,

@@ -9,6 +9,7 @@ import { useRemoteData } from '../../hooks/useRemoteData';
 import AppButton from '../AppButton';
 import Card from '../Card';
 import Notice from '../Notice';
+import NotOnSaleCard from './NotOnSaleCard';
 import OfferCard from './OfferCard';
 
 const MONTHS_PER_YEAR = 12;
@@ -20,7 +21,7 @@ function getSavingPercentage(offer, offers) {
 }
 
 /** The offers and their buttons, or the reason why there are none. */
-const OfferPicker = ({ onSuccess }) => {
+const OfferPicker = ({ isRegistryLimitReached, onSuccess }) => {
   const { t } = useTranslation('paid');
   const { billing } = useServices();
   const isOnline = useAccountState((state) => state.isOnline);
@@ -28,7 +29,7 @@ const OfferPicker = ({ onSuccess }) => {
   const { runningAction, notice, purchase, restore } = usePurchase({ onSuccess });
   const [selectedOfferId, setSelectedOfferId] = useState(null);
 
-  if (error) {
+  if (error && !offers) {
     return (
       <Notice
         tone="error"
@@ -45,7 +46,7 @@ const OfferPicker = ({ onSuccess }) => {
       </View>
     );
   }
-  if (offers.length === 0) return <Notice icon="clock-outline" message={t('upgrade.notOnSale')} />;
+  if (offers.length === 0) return <NotOnSaleCard isRegistryLimitReached={isRegistryLimitReached} />;
 
   const offerId = selectedOfferId ?? offers[0].id;
   return (

@@ -7,6 +7,7 @@ import { useApi } from '../../hooks/useAccount';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useRemoteData } from '../../hooks/useRemoteData';
 import { openRegistryScreen } from '../../navigation/openScreen';
+import { isActiveRegistry } from '../../utils/registries';
 import ErrorView from '../ErrorView';
 import Notice from '../Notice';
 import ScrollContent from '../ScrollContent';
@@ -22,15 +23,12 @@ const StatsReport = ({ registry }) => {
   const navigation = useNavigation();
   const api = useApi();
   const registryId = registry.id;
-  const {
-    data: stats,
-    error,
-    reload,
-  } = useRemoteData(useCallback(() => api.stats.getStats(registryId), [api, registryId]));
+  const fetchStats = useCallback(() => api.stats.getStats(registryId), [api, registryId]);
+  const { data: stats, error, reload } = useRemoteData(fetchStats);
   const refreshControl = useRefreshControl(reload);
 
-  if (!stats)
-    return error ? <ErrorView error={error} onRetry={reload} /> : <SkeletonList heights={SKELETON_HEIGHTS} />;
+  if (!stats && error) return <ErrorView error={error} onRetry={reload} />;
+  if (!stats) return <SkeletonList heights={SKELETON_HEIGHTS} />;
 
   // The server may not have received a surprise that was turned on a moment ago.
   const showsClaims = !registry.hideClaims && stats.claimCount !== undefined;
@@ -43,7 +41,14 @@ const StatsReport = ({ registry }) => {
 
   return (
     <ScrollContent refreshControl={refreshControl}>
-      {stats.totalViews === 0 && registry.status === 'active' && (
+      {error && (
+        <Notice
+          tone="warning"
+          message={t('stats.refreshFailed')}
+          action={{ label: t('common:retry'), onPress: reload }}
+        />
+      )}
+      {stats.totalViews === 0 && isActiveRegistry(registry) && (
         <Notice
           message={t('stats.noViews')}
           action={{
