@@ -1,17 +1,13 @@
 const { createClaim, createDemoOwner, createOwner } = require('../../test/support/serverApi');
 const { expect, openApp, setDevSettings } = require('../support/appPreview');
+const { clickButton, clickMenuItem, openRegistry, scrollToEnd } = require('../support/registryNavigation');
 const { createLongText, defineScreenshots } = require('../support/screenshots');
+const { clickRow } = require('../support/tabNavigation');
 
-const getButton = (page, name) => page.getByRole('button', { name }).last();
 const getField = (page, label) => page.getByRole('textbox', { name: label, exact: true });
 const getShopUrl = (slug) => `${process.env.TEST_API_URL}/dev/shop/${slug}`;
 const shareText = (page, text) =>
   page.evaluate((value) => globalThis.devControls.services.shareIntent.share(value), text);
-
-async function scrollBy(page, distance) {
-  await page.mouse.move(10, 400);
-  await page.mouse.wheel(0, distance);
-}
 
 defineScreenshots('add item', async ({ page, t, locale, capture }) => {
   const owner = await createOwner({ locale });
@@ -20,12 +16,12 @@ defineScreenshots('add item', async ({ page, t, locale, capture }) => {
   await openApp(page, { owner });
   const linkField = getField(page, t('items:link.label'));
 
-  await getButton(page, t('registries:addItem')).click();
+  await clickButton(page, t('registries:addItem'));
   await capture('item-editor');
 
   await linkField.fill('?');
   await getField(page, t('items:editor.price')).fill('?');
-  await page.getByRole('button', { name: t('common:save'), exact: true }).click();
+  await clickButton(page, t('common:save'));
   await capture('item-editor-invalid');
   await getField(page, t('items:editor.price')).fill('');
 
@@ -38,31 +34,35 @@ defineScreenshots('add item', async ({ page, t, locale, capture }) => {
   await capture('item-editor-unreadable');
 
   await linkField.fill(getShopUrl('visible-price-only'));
-  await getButton(page, t('items:editor.usePrice')).waitFor();
+  await page.getByText(t('items:editor.usePrice')).waitFor();
   await capture('item-editor-price-suggestion');
 
   await linkField.fill(getShopUrl('compact-stroller'));
   await page.getByText(t('items:link.found')).waitFor();
   await capture('item-editor-found');
 
-  await getButton(page, t('items:editor.changePhoto')).click();
+  await clickButton(page, t('items:editor.changePhoto'));
   await capture('item-editor-photo');
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, t('items:photoPicker.library')).click();
+  await clickButton(page, t('items:photoPicker.library'));
   await (await fileChooser).setFiles(require.resolve('../../assets/icon.png'));
-  await getButton(page, t('items:editor.changePhoto')).locator('img[src^="blob:"]').waitFor();
+  await page.locator('img[src^="blob:"]').first().waitFor();
   await capture('item-editor-own-photo');
 
-  await getButton(page, t('items:currency.button', { currency: 'EUR' })).click();
+  await clickButton(page, t('items:currency.button', { currency: 'EUR' }));
   await capture('item-editor-currency');
-  await getButton(page, t('common:cancel')).click();
+  await clickButton(page, t('common:cancel'));
 
-  await getButton(page, t('items:options.acceptSuggestion')).click();
+  await clickRow(page, t('items:editor.category'));
+  await capture('item-editor-category');
+  await page.getByRole('radio', { name: t('common:categories.equipment') }).click();
+
+  await clickRow(page, t('items:options.acceptSuggestion'));
   await capture('item-editor-group-gift');
-  await scrollBy(page, 2000);
+  await scrollToEnd(page);
   await capture('item-editor-options');
 
-  await getButton(page, t('items:editor.saveAndAddAnother')).click();
+  await clickButton(page, t('items:editor.saveAndAddAnother'));
   await expect.poll(async () => (await owner.getRegistry(registry)).items[1]?.photoId).toBeTruthy();
   await setDevSettings(page, { isForcedOffline: true });
   await capture('item-editor-offline');
@@ -75,44 +75,43 @@ defineScreenshots('item detail', async ({ page, t, locale, hasLongTexts, capture
   const [groupGift, , availableItem, partlyGivenItem] = registry.items;
   await createClaim(registry, groupGift, {
     amount: 2550,
-    giverName: hasLongTexts ? createLongText(60) : 'Camille',
+    giverName: hasLongTexts ? createLongText(60) : 'Tonton',
     message: hasLongTexts ? createLongText(500) : undefined,
-    contact: 'camille@example.com',
+    contact: 'tonton@example.com',
   });
   if (hasLongTexts) {
     partlyGivenItem.name = createLongText(120);
     await owner.send('PATCH', `/items/${partlyGivenItem.id}`, { name: partlyGivenItem.name });
   }
   await openApp(page, { owner });
-  await page.getByRole('button', { name: registry.title }).first().click();
+  await openRegistry(page, registry);
 
   const openItem = (item) => page.getByText(item.name).last().click();
   await openItem(groupGift);
   await capture('item-detail-group-gift');
-  await scrollBy(page, 560);
+  await scrollToEnd(page);
   await capture('item-detail-claims');
-  await getButton(page, t('items:claims.reset')).click();
+  await clickRow(page, t('items:claims.reset'));
   await capture('item-detail-reset');
-  await getButton(page, t('items:claims.resetCancel')).click();
+  await clickButton(page, t('items:claims.resetCancel'));
 
-  await getButton(page, t('items:editor.editTitle')).click();
+  await clickButton(page, t('items:editor.editTitle'));
   await capture('item-editor-locked');
-  await getButton(page, t('common:close')).click();
-  await getButton(page, t('common:back')).click();
+  await clickButton(page, t('common:close'));
+  await clickButton(page, t('common:back'));
 
   await openItem(availableItem);
   await capture('item-detail-available');
-  await getButton(page, t('common:back')).click();
+  await clickButton(page, t('common:back'));
 
   await openItem(partlyGivenItem);
   await capture('item-detail');
 
   await owner.send('PATCH', `/registries/${registry.id}`, { hideClaims: true });
   await page.getByText(t('items:claims.hidden')).waitFor();
-  await scrollBy(page, 2000);
+  await scrollToEnd(page);
   await capture('item-detail-surprise');
-  await getButton(page, t('common:moreActions')).click();
-  await page.getByRole('menuitem', { name: t('items:deletion.action') }).click();
+  await clickMenuItem(page, t, t('items:deletion.action'));
   await capture('item-detail-delete');
 });
 

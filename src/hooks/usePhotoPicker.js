@@ -1,5 +1,6 @@
 import * as ImagePicker from 'expo-image-picker';
 import * as Linking from 'expo-linking';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import PhotoSourceDialog from '../components/items/PhotoSourceDialog';
 import { useConfirmation } from '../context/ConfirmationContext';
@@ -11,13 +12,15 @@ const PICKER_OPTIONS = { mediaTypes: ['images'] };
 
 /**
  * `pickPhoto()` resolves to the local URI of a JPEG, or null. `pickPhoto({ onRemove })` also offers to remove the
- * current photo. Render `photoSourceDialog` in the screen.
+ * current photo. `isPreparing` is true until the picked photo is converted. Render `photoSourceDialog` in the
+ * screen.
  */
 export function usePhotoPicker() {
   const { t } = useTranslation('items');
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
   const { isOpen, options, openDialog, closeDialog } = useDialogRequest();
+  const [isPreparing, setIsPreparing] = useState(false);
 
   const launchCamera = async () => {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -35,6 +38,7 @@ export function usePhotoPicker() {
     const source = await openDialog({ isRemovable: Boolean(onRemove) });
     if (source === 'remove') onRemove();
     if (source === 'remove' || !source) return null;
+    setIsPreparing(true);
     try {
       // The system's photo picker needs no permission.
       const { canceled, assets } = await (source === 'camera'
@@ -44,8 +48,14 @@ export function usePhotoPicker() {
     } catch {
       showSnackbar(t('photoPicker.failed'));
       return null;
+    } finally {
+      setIsPreparing(false);
     }
   };
 
-  return { pickPhoto, photoSourceDialog: isOpen && <PhotoSourceDialog {...options} onClose={closeDialog} /> };
+  return {
+    pickPhoto,
+    isPreparing,
+    photoSourceDialog: isOpen && <PhotoSourceDialog {...options} onClose={closeDialog} />,
+  };
 }

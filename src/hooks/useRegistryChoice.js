@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import RegistryChoiceDialog from '../components/items/RegistryChoiceDialog';
 import { useConfirmation } from '../context/ConfirmationContext';
+import { isActiveRegistry } from '../utils/registries';
 import { useAccountState } from './useAccount';
 import { useDialogRequest } from './useDialogRequest';
 
@@ -15,7 +16,7 @@ export function useRegistryChoice() {
   const requestConfirmation = useConfirmation();
   const registries = useAccountState((state) => state.registries);
   const { isOpen, openDialog, closeDialog } = useDialogRequest();
-  const activeRegistries = registries.filter((registry) => registry.status === 'active');
+  const activeRegistries = registries.filter(isActiveRegistry);
 
   const chooseRegistry = async () => {
     if (activeRegistries.length > 1) return openDialog();

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { usePendingShare } from '../context/PendingShareContext';
+import { isActiveRegistry } from '../utils/registries';
 import { useAccountState } from './useAccount';
 import { useRegistryChoice } from './useRegistryChoice';
 
@@ -12,9 +13,7 @@ export function useSharedProduct() {
   const { pendingShare, clearPendingShare } = usePendingShare();
   const { chooseRegistry, registryChoiceDialog } = useRegistryChoice();
   const hasLoaded = useAccountState((state) => state.hasLoaded);
-  const hasActiveRegistry = useAccountState((state) =>
-    state.registries.some((registry) => registry.status === 'active'),
-  );
+  const hasActiveRegistry = useAccountState((state) => state.registries.some(isActiveRegistry));
   // RegistryEditor navigates when it saves, which would close an ItemEditor pushed over it.
   const isEditingRegistry = useNavigationState((state) => getTopRoute(state).name === 'RegistryEditor');
   const promptedShare = useRef(null);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
 import {
   createOwnerWithRegistry,
@@ -6,8 +6,9 @@ import {
   openItemDetail,
   waitForItems,
 } from '../../test/support/itemScreens';
-import { press } from '../../test/support/renderApp';
+import { press, renderApp } from '../../test/support/renderApp';
 import { createClaim } from '../../test/support/serverApi';
+import { shortenPollInterval } from '../../test/support/shortenPollInterval';
 import { CATEGORY_ILLUSTRATIONS } from '../constants/illustrations';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
@@ -76,9 +77,28 @@ describe('an item', () => {
   });
 });
 
+describe('an item opened from a push before the first load', () => {
+  it('shows the error, then the item once the connection returns', async () => {
+    const { owner, registry, item } = await createAccountWithItem({ note: 'In grey' });
+    const { services, setOffline } = await renderApp({ owner, settings: { isForcedOffline: true } });
+    await screen.findByText('You’re offline');
+    const data = { type: 'itemGiven', registryId: registry.id, itemId: item.id };
+
+    await act(() => services.push.emit({ isTapped: true, data }));
+    await screen.findByRole('button', { name: 'Back' });
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+    await setOffline(false);
+
+    expect(await screen.findByText('In grey')).toBeOnTheScreen();
+  });
+});
+
 describe('claims', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   it('appear with their details and the group gift’s progress while the screen is open', async () => {
     const account = await createAccountWithItem({ isGroupGift: true, price: 44900 });
+    shortenPollInterval();
     await openItemDetail(account);
 
     const claimFields = { amount: 10000, message: 'With love', contact: 'mamie@example.com' };

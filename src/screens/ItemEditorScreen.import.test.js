@@ -92,7 +92,7 @@ describe('fetching a product', () => {
     await openItemEditor(account);
 
     await typeText('Product link', getShopUrl('visible-price-only'));
-    await screen.findByText(/The page shows 29.90\sEUR/);
+    await screen.findByText(/The page shows €29.90/);
     expect(screen.getByLabelText('Price')).toHaveDisplayValue('');
     await press(/Use this price/);
 

@@ -12,13 +12,16 @@ import {
 import { press, renderApp, typeText } from '../../test/support/renderApp';
 import { createClaim } from '../../test/support/serverApi';
 import { LIMITS } from '../api/generated/limits';
+import { convertToJpeg } from '../utils/photos';
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
-jest.mock('../utils/photos', () => ({ convertToJpeg: async ({ uri }) => uri }));
+jest.mock('../utils/photos', () => ({ convertToJpeg: jest.fn(async ({ uri }) => uri) }));
+
+const PHOTO_URI = require.resolve('../../assets/notification-icon.png');
 
 let account;
 
@@ -43,6 +46,7 @@ describe('adding an item', () => {
     await typeText('Search currencies', 'swiss');
     await press(/CHF/, 'radio');
     await press('One more');
+    await press('Category, Other');
     await press('Nursery', 'radio');
     await typeText('Note for your guests', 'In white');
     await press(/More options/);
@@ -154,6 +158,19 @@ describe('group gifts', () => {
     await waitForItems(account, [{ isGroupGift: true, quantityWanted: 1 }]);
   });
 
+  it('keep the item form while the payment instructions are added', async () => {
+    await openItemEditor(account);
+    await typeText('Name', 'Stroller');
+    await typeText('Price', '449');
+    await press(/Make it a group gift/);
+
+    await press(/Tell them how to pay/);
+    await screen.findByLabelText('Title');
+    await press('Save');
+
+    await waitForFieldValue('Name', 'Stroller');
+  });
+
   it('lock their mode and currency once pledged', async () => {
     const item = await account.owner.createItem(account.registry, { isGroupGift: true, price: 44900 });
     await createClaim(account.registry, item, { amount: 5000 });
@@ -166,9 +183,11 @@ describe('group gifts', () => {
 });
 
 describe('photos', () => {
+  beforeEach(() => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: PHOTO_URI }] });
+  });
+
   it('uploads a photo from the library', async () => {
-    const assets = [{ uri: require.resolve('../../assets/notification-icon.png') }];
-    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
     await openItemEditor(account);
     await typeText('Name', 'Quilt');
 
@@ -176,6 +195,24 @@ describe('photos', () => {
     await press('Choose from my photos');
     await screen.findByRole('button', { name: 'Change the photo' });
     await press('Save');
+
+    await waitForItems(account, [{ photo: { cardUrl: expect.any(String) } }]);
+  });
+
+  it('keeps a photo that is still being converted when the item is saved', async () => {
+    let finishConversion;
+    convertToJpeg.mockReturnValueOnce(
+      new Promise((resolve) => {
+        finishConversion = resolve;
+      }),
+    );
+    await openItemEditor(account);
+    await typeText('Name', 'Quilt');
+    await press('Add a photo');
+    await press('Choose from my photos');
+
+    await press('Save');
+    finishConversion(PHOTO_URI);
 
     await waitForItems(account, [{ photo: { cardUrl: expect.any(String) } }]);
   });

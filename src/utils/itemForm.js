@@ -53,6 +53,8 @@ export function toFormValues(itemFields, locale) {
 export const toItemFields = (values) => ({
   ...pick(values, VERBATIM_FIELDS),
   ...(values.isGroupGift && { quantityWanted: 1 }),
+  // A paste can put line breaks in the field.
+  name: values.name.replace(/\s*\n\s*/g, ' '),
   sourceUrl: parseLink(values.sourceUrl)?.url ?? null,
   price: parseAmount(values.price, values.currency),
   suggestedBudget: parseAmount(values.suggestedBudget, values.currency),

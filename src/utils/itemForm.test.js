@@ -24,6 +24,12 @@ describe('toItemFields', () => {
     expect(toItemFields(createValues({ price })).price).toBe(expectedPrice);
   });
 
+  it('puts a pasted name on one line', () => {
+    expect(toItemFields(createValues({ name: 'Beech cot\r\n60 × 120 cm' })).name).toBe(
+      'Beech cot 60 × 120 cm',
+    );
+  });
+
   it('gives a typed link its scheme', () => {
     expect(toItemFields(createValues({ sourceUrl: 'www.shop.example/p' })).sourceUrl).toBe(
       'https://www.shop.example/p',

@@ -5,6 +5,8 @@ const BARE_URL_PATTERN = /^https?:\/\/\S+$/i;
 const EMOJI_PATTERN = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\uFE0F|\u200D/gu;
 // "www." or a path marks a link whatever its top-level domain, of which linkify-it knows only the common ones.
 const SCHEMELESS_URL_PATTERN = /(^|\s)(?=www\.|(?:[a-z\d-]+\.)+[a-z]{2,}\/)/gi;
+// The URL keyboard has a key that types ".com", or a local suffix such as ".co.uk".
+const DOMAIN_KEY_PATTERN = /^(\.[a-z]{2,3}){1,2}$/;
 const TRACKING_PARAMETER_PATTERN =
   /^(utm_.*|mc_.*|pd_rd_.*|pf_rd_.*|gad_.*|.*clid|[gw]braid|srsltid|igsh(id)?|ref_?|tag|awc|_ga|_gl|qid|sr|psc|th)$/i;
 
@@ -40,6 +42,7 @@ export function getPastedText(previousText, text) {
   if (Math.abs(text.length - previousText.length) <= 1 || previousText.includes(text)) return null;
   // A paste over a selected link can extend that link, as "/p" and "/p2.html" do, so only a new scheme splits it.
   const appendedText = text.startsWith(previousText) ? text.slice(previousText.length) : '';
+  if (DOMAIN_KEY_PATTERN.test(appendedText)) return null;
   return /https?:\/\//i.test(appendedText) ? appendedText : text;
 }
 

@@ -66,6 +66,7 @@ describe('parseLink', () => {
 describe('getPastedText', () => {
   it.each([
     ['a keystroke', 'shop.co', 'shop.com', null],
+    ['the ".com" key', 'www.shop', 'www.shop.com', null],
     ['a deletion', 'https://shop.example/p?id=1', 'https://shop.example/p', null],
     ['a paste in an empty field', '', 'www.shop.example/p', 'www.shop.example/p'],
     ['a paste over a link', 'https://a.example/cot', 'https://b.example/p', 'https://b.example/p'],

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
@@ -16,9 +17,10 @@ const ClaimRow = ({ item, claim }) => {
   // An "already owned" record has no giver.
   const { giverName } = claim;
   const resetLabel = giverName ? t('claims.resetGift', { name: giverName }) : t('claims.resetOwned');
+  const hasQuantity = Math.max(item.quantityWanted, claim.quantity) > 1;
   const share = claim.amount
     ? formatMoney(claim.amount, item.currency, { isCompact: true })
-    : t('common:item.quantity', { count: claim.quantity });
+    : hasQuantity && t('common:item.quantity', { count: claim.quantity });
 
   const reset = useConfirmedOnlineAction({
     question: {
@@ -46,7 +48,7 @@ const ClaimRow = ({ item, claim }) => {
           <View style={styles.content}>
             <AppText variant="heading">{giverName ?? t('common:item.alreadyOwned')}</AppText>
             <AppText variant="caption" color="secondaryText">
-              {`${share} · ${formatDate(claim.createdAt, 'dayMonth')}`}
+              {compact([share, formatDate(claim.createdAt, 'dayMonth')]).join(' · ')}
             </AppText>
           </View>
           <AppButton

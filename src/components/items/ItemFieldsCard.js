@@ -1,30 +1,30 @@
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ITEM_CATEGORIES, MAX_LENGTHS } from '../../api/generated/limits';
+import { MAX_LENGTHS } from '../../api/generated/limits';
 import { spacing } from '../../constants/theme';
 import { createTextValidator } from '../../utils/validation';
 import Card from '../Card';
-import ChoiceChips from '../ChoiceChips';
-import FieldFrame from '../FieldFrame';
 import FormField from '../FormField';
+import CategoryField from './CategoryField';
 import PhotoField from './PhotoField';
 
 /** `children` are the price and quantity fields. */
-const ItemFieldsCard = ({ item, children }) => {
+const ItemFieldsCard = ({ item, onPhotoSelection, children }) => {
   const { t } = useTranslation('items');
   const { control, setFocus } = useFormContext();
-  const { field: category } = useController({ name: 'category' });
 
   return (
     <Card>
       <View style={styles.nameRow}>
-        <PhotoField item={item} />
+        <PhotoField item={item} onSelection={onPhotoSelection} />
         <FormField
           control={control}
           name="name"
           label={t('editor.name')}
           placeholder={t('editor.namePlaceholder')}
+          multiline
+          inputStyle={styles.growingInput}
           enterKeyHint="next"
           submitBehavior="submit"
           validate={createTextValidator(t, {
@@ -36,20 +36,14 @@ const ItemFieldsCard = ({ item, children }) => {
         />
       </View>
       {children}
-      <FieldFrame label={t('editor.category')} style={styles.category}>
-        <ChoiceChips
-          label={t('editor.category')}
-          options={ITEM_CATEGORIES.map((value) => ({ value, label: t(`common:categories.${value}`) }))}
-          value={category.value}
-          onChange={category.onChange}
-        />
-      </FieldFrame>
+      <CategoryField />
       <FormField
         control={control}
         name="note"
         label={t('editor.note')}
         placeholder={t('editor.notePlaceholder')}
         multiline
+        inputStyle={styles.growingInput}
         validate={createTextValidator(t, { maxLength: MAX_LENGTHS.LongText })}
       />
     </Card>
@@ -59,7 +53,8 @@ const ItemFieldsCard = ({ item, children }) => {
 const styles = StyleSheet.create({
   nameRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   name: { flex: 1 },
-  category: { gap: 2 },
+  // One line high until its text wraps, as a shop's product names do. iOS cannot centre multiline text.
+  growingInput: { minHeight: 0, paddingVertical: spacing.md + 3 },
 });
 
 export default ItemFieldsCard;

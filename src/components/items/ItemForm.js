@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -22,11 +22,16 @@ import PriceFields from './PriceFields';
 import ProductLinkCard from './ProductLinkCard';
 import QuantityField from './QuantityField';
 
+// Above this, the footer has room for one button, and "Save and add another" ends the form instead.
+const MAX_TWO_BUTTON_FONT_SCALE = 1.2;
+
 /** Edits `item`, or else adds an item from `sharedText`, from `prefill` or from nothing. */
 const ItemForm = ({ registry, item, sharedText, prefill, checklistEntryId, onAddAnother }) => {
   const { t } = useTranslation('items');
   const navigation = useNavigation();
   const { locale } = useFormatters();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_TWO_BUTTON_FONT_SCALE;
+  const [photoSelection, setPhotoSelection] = useState(() => Promise.resolve());
   const [initialValues] = useState(() =>
     toFormValues(item ?? { ...prefill, currency: getDefaultCurrency(registry) }, locale),
   );
@@ -60,20 +65,24 @@ const ItemForm = ({ registry, item, sharedText, prefill, checklistEntryId, onAdd
     allowLeaving();
     navigation.goBack();
   };
-  const handleSave = useSingleSubmit(form, (values) => saveAndLeave(values, closeEditor));
-  const handleSaveAndAddAnother = useSingleSubmit(form, (values) => saveAndLeave(values, onAddAnother));
+  const submitAndClose = useSingleSubmit(form, (values) => saveAndLeave(values, closeEditor));
+  const submitAndAddAnother = useSingleSubmit(form, (values) => saveAndLeave(values, onAddAnother));
+  // A photo that is still being converted is not yet among the form's values.
+  const handleSave = () => photoSelection.then(submitAndClose);
+  const handleSaveAndAddAnother = () => photoSelection.then(submitAndAddAnother);
 
+  const addAnotherButton = !item && (
+    <AppButton
+      variant="tonal"
+      isCompact
+      label={t('editor.saveAndAddAnother')}
+      onPress={handleSaveAndAddAnother}
+      style={!hasLargeText && styles.secondaryButton}
+    />
+  );
   const footer = (
     <View style={styles.footer}>
-      {!item && (
-        <AppButton
-          variant="tonal"
-          isCompact
-          label={t('editor.saveAndAddAnother')}
-          onPress={handleSaveAndAddAnother}
-          style={styles.secondaryButton}
-        />
-      )}
+      {!hasLargeText && addAnotherButton}
       <AppButton label={t('common:save')} onPress={handleSave} style={styles.primaryButton} />
     </View>
   );
@@ -83,11 +92,12 @@ const ItemForm = ({ registry, item, sharedText, prefill, checklistEntryId, onAdd
       <FormContent footer={footer}>
         {isFull && <Notice tone="warning" message={t('editor.full')} />}
         <ProductLinkCard otherItems={otherItems} productFetch={productFetch} />
-        <ItemFieldsCard item={item}>
+        <ItemFieldsCard item={item} onPhotoSelection={setPhotoSelection}>
           <PriceFields lock={lock} lockedCurrency={lockedCurrency} productFetch={productFetch} />
           <QuantityField isModeLocked={Boolean(lock)} />
         </ItemFieldsCard>
         <ItemOptions registry={registry} item={item} lock={lock} />
+        {hasLargeText && addAnotherButton}
       </FormContent>
     </FormProvider>
   );

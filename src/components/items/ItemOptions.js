@@ -80,7 +80,11 @@ const ItemOptions = ({ registry, item, lock }) => {
               message={t('options.paymentHint')}
               action={{
                 label: t('options.addPayment'),
-                onPress: () => navigation.navigate('RegistryEditor', { registryId: registry.id }),
+                onPress: () =>
+                  navigation.navigate('RegistryEditor', {
+                    registryId: registry.id,
+                    focusedField: 'paymentInstructions',
+                  }),
               }}
               style={styles.notice}
             />

@@ -5,12 +5,16 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
+import { parseAmount } from '../../utils/money';
 import { createAmountValidator } from '../../utils/validation';
 import AppText from '../AppText';
 import FormField from '../FormField';
 import Notice from '../Notice';
 import SpringPressable from '../SpringPressable';
 import CurrencyDialog from './CurrencyDialog';
+
+const MIN_FIELD_WIDTH = 140;
 
 const CurrencyButton = ({ currency, isLocked, onPress }) => {
   const { t } = useTranslation('items');
@@ -36,7 +40,8 @@ const CurrencyButton = ({ currency, isLocked, onPress }) => {
 /** `lock` is the result of `getGroupGiftLock`, and applies when there is a `lockedCurrency`. */
 const PriceFields = ({ lock, lockedCurrency, productFetch: { suggestedPriceValues, applyValues } }) => {
   const { t } = useTranslation('items');
-  const { locale } = useFormatters();
+  const { formatMoney, locale } = useFormatters();
+  const flexBasis = useScaledWidth(MIN_FIELD_WIDTH);
   const { control, trigger } = useFormContext();
   const { value: currency, onChange: setCurrency } = useController({ name: 'currency' }).field;
   const price = useWatch({ name: 'price' });
@@ -48,8 +53,11 @@ const PriceFields = ({ lock, lockedCurrency, productFetch: { suggestedPriceValue
     inputMode: 'decimal',
     enterKeyHint: 'done',
     validate: (text, values) => createAmountValidator(t, { currency: values.currency, locale })(text),
-    style: styles.field,
+    style: [styles.field, { flexBasis }],
   };
+
+  const formatPriceValues = (values) =>
+    formatMoney(parseAmount(values.price, values.currency), values.currency);
 
   const handleOpenCurrencies = () => {
     Keyboard.dismiss();
@@ -88,7 +96,7 @@ const PriceFields = ({ lock, lockedCurrency, productFetch: { suggestedPriceValue
         <Notice
           icon="tag-outline"
           message={t('editor.priceCandidate', {
-            price: `${suggestedPriceValues.price}\u00a0${suggestedPriceValues.currency ?? currency}`,
+            price: formatPriceValues({ currency, ...suggestedPriceValues }),
           })}
           action={{ label: t('editor.usePrice'), onPress: () => applyValues(suggestedPriceValues) }}
         />
@@ -105,9 +113,9 @@ const PriceFields = ({ lock, lockedCurrency, productFetch: { suggestedPriceValue
 };
 
 const styles = StyleSheet.create({
-  // The fields stack on a narrow phone.
+  // The fields stack on a narrow phone, or with large text.
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  field: { flexGrow: 1, flexShrink: 1 },
   currencyButton: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MAX_LENGTHS } from '../../api/generated/limits';
 import { sizes, spacing } from '../../constants/theme';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { getLinkKey, getPastedText, parseLink } from '../../utils/productLinks';
 import AppButton from '../AppButton';
 import AppIconButton from '../AppIconButton';
@@ -13,6 +14,8 @@ import FieldFrame from '../FieldFrame';
 import InputBox from '../InputBox';
 import Notice from '../Notice';
 import FetchStatus from './FetchStatus';
+
+const MIN_INPUT_WIDTH = 140;
 
 function useDuplicateItem(items, linkText) {
   const itemsByLinkKey = useMemo(
@@ -27,6 +30,7 @@ function useDuplicateItem(items, linkText) {
 const ProductLinkCard = ({ otherItems, productFetch }) => {
   const { t } = useTranslation('items');
   const { getValues, setError } = useFormContext();
+  const flexBasis = useScaledWidth(MIN_INPUT_WIDTH);
 
   const validateLink = (text) => {
     if (text.trim() === '') return true;
@@ -82,7 +86,7 @@ const ProductLinkCard = ({ otherItems, productFetch }) => {
                 onPress={handlePaste}
               />
             }
-            style={styles.input}
+            style={[styles.input, { flexBasis }]}
           />
           <AppButton
             variant="tonal"
@@ -109,9 +113,9 @@ const ProductLinkCard = ({ otherItems, productFetch }) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm + 2 },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  input: { flex: 1 },
-  button: { minWidth: 80, minHeight: sizes.control, maxWidth: '45%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  input: { flexGrow: 1, flexShrink: 1 },
+  button: { minWidth: 80, minHeight: sizes.control },
 });
 
 export default ProductLinkCard;

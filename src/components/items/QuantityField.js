@@ -11,8 +11,9 @@ const QuantityField = ({ isModeLocked }) => {
   const { setValue } = useFormContext();
   const values = useWatch();
   const changeValue = (name, value) => setValue(name, value, { shouldDirty: true });
-  if (values.isGroupGift)
+  if (values.isGroupGift) {
     return <Notice tone="neutral" icon="account-multiple" message={t('editor.groupGift')} />;
+  }
 
   return (
     <>
