@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createGuest, postClaim } from '../support/clients.js';
-import { createSolidImage, uploadPhoto } from '../support/photos.js';
+import { uploadPhoto } from '../support/photos.js';
 import { useTestServer } from '../support/testServer.js';
 import { createSharedRegistry, getPage, getPagePath, parsePage } from './pageClient.js';
 
