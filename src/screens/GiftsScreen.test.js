@@ -8,6 +8,7 @@ import {
 } from '../../test/support/registryScreens';
 import { press, typeText } from '../../test/support/renderApp';
 import { createClaim, generateClientAddress } from '../../test/support/serverApi';
+import { shortenPollInterval } from '../../test/support/shortenPollInterval';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -60,6 +61,7 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('Gifts and thank-yous', () => {
   it('is empty until a guest claims an item', async () => {
+    shortenPollInterval();
     const { owner, registry } = await createOwnedRegistry();
     const item = await owner.createItem(registry);
     await renderGifts(owner);

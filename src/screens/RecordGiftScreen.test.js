@@ -6,6 +6,7 @@ import {
 } from '../../test/support/registryScreens';
 import { press, renderApp, typeText } from '../../test/support/renderApp';
 import { createClaim } from '../../test/support/serverApi';
+import { shortenPollInterval } from '../../test/support/shortenPollInterval';
 
 async function renderRecordGift(items) {
   const { owner, registry } = await createOwnedRegistry();
@@ -16,6 +17,8 @@ async function renderRecordGift(items) {
 }
 
 const waitForServerClaim = (app, claim) => waitForServerRegistry(app, { items: [{ claims: [claim] }] });
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('Record a gift', () => {
   it('queues a gift offline, once for a double tap', async () => {
@@ -77,6 +80,7 @@ describe('Record a gift', () => {
   });
 
   it('opens on the item that it was started from, and says if a guest gives it first', async () => {
+    shortenPollInterval();
     const { owner, registry } = await createOwnedRegistry();
     const item = await owner.createItem(registry);
     await renderApp({ owner });

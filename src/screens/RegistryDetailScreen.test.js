@@ -7,6 +7,7 @@ import {
 } from '../../test/support/registryScreens';
 import { press, renderApp, typeText } from '../../test/support/renderApp';
 import { createClaim } from '../../test/support/serverApi';
+import { shortenPollInterval } from '../../test/support/shortenPollInterval';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -39,6 +40,8 @@ async function selectMenuAction(name) {
 
 const getRowNames = () =>
   screen.getAllByLabelText(/^Move /).map((handle) => handle.props.accessibilityLabel.replace('Move ', ''));
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('the item list', () => {
   it('filters by status, with counts', async () => {
@@ -86,6 +89,7 @@ describe('the item list', () => {
   });
 
   it('shows a claim made while it is open', async () => {
+    shortenPollInterval();
     const { registry, items } = await openRegistry();
 
     await createClaim(registry, items[0], { giverName: 'Papi' });
@@ -180,6 +184,7 @@ describe('the menu', () => {
 });
 
 it('says so when the registry is deleted elsewhere', async () => {
+  shortenPollInterval();
   const { owner, registry } = await openRegistry();
 
   await owner.send('DELETE', `/registries/${registry.id}`);

@@ -15,11 +15,16 @@ async function openRejectedRegistry() {
   return { owner, registry };
 }
 
-it('explains the registry limit, and saves the registry once there is room', async () => {
-  const { owner, registry } = await openRejectedRegistry();
+it('explains the registry limit, and lists the dependent changes', async () => {
+  await openRejectedRegistry();
+
   expect(await screen.findByText(/^The free plan includes one active registry\. Archive/)).toBeOnTheScreen();
   expect(screen.getByText('Add “Double pram”')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Upgrade to Nidelle Plus' })).toBeOnTheScreen();
+});
+
+it('saves a retried registry only once there is room', async () => {
+  const { owner, registry } = await openRejectedRegistry();
   await press('Try again: Create “Twins”');
   expect(await screen.findByText('This change still can’t be saved.')).toBeOnTheScreen();
 
