@@ -66,6 +66,28 @@ describe('a new registry', () => {
 });
 
 describe('an edit', () => {
+  it('starts in the payment instructions when opened from a group gift', async () => {
+    const { owner } = await createOwnedRegistry();
+    await renderApp({ owner });
+    await press('Add item');
+    await typeText('Name', 'Stroller');
+    await typeText('Price', '449');
+    await press(/Make it a group gift/);
+
+    await press(/Tell them how to pay/);
+
+    expect(await screen.findByLabelText('Payment instructions (optional)')).toHaveProp('autoFocus', true);
+  });
+
+  it('has no due date once the birth is announced', async () => {
+    const { owner } = await createOwnedRegistry({ birthDate: '2026-01-05' });
+
+    await renderRegistryScreen(owner, { menuItem: 'Edit the registry' });
+
+    await screen.findByLabelText('Title');
+    expect(screen.queryByText('Due date (optional)')).not.toBeOnTheScreen();
+  });
+
   it('keeps what the co-owner changed meanwhile in other fields', async () => {
     const { owner, registry } = await createOwnedRegistry({ welcome: 'Hello', dueDate: '2027-03-15' });
     const { setOffline } = await renderRegistryScreen(owner, { menuItem: 'Edit the registry' });
