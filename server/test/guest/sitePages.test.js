@@ -48,6 +48,18 @@ describe('the home page', () => {
   });
 });
 
+describe('an error outside the page routes', () => {
+  it.each(['/unknown', '/exports/expired'])('is a page for a browser at %s', async (path) => {
+    const { status, $ } = await parsePage(createGuest(server).get(path).accept('text/html,*/*;q=0.8'));
+
+    expect([status, $('h1').text()]).toEqual([404, 'We can’t find this page']);
+  });
+
+  it('is a problem document for a client that accepts any type', async () => {
+    expect((await createGuest(server).get('/unknown').accept('*/*')).body.code).toBe('not_found');
+  });
+});
+
 describe('assets', () => {
   it('are immutable under the path that pages use, and not stored under any other', async () => {
     const path = (await getPath('/')).$('[rel=icon]').attr('href');
