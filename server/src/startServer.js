@@ -33,7 +33,7 @@ export async function listen(httpServer, { host, port }) {
 /** Serves `app` and runs jobs until `stop` is called, which also closes `context`. Port 0 picks a free port. */
 export async function startServer(context, app = createApp(context)) {
   await assertDatabaseMigrated(context);
-  const httpServer = createHttpServer(app);
+  const httpServer = createHttpServer(app, context.config);
   await listen(httpServer, context.config);
   const jobRunner = startJobRunner(context);
 

@@ -9,6 +9,7 @@ import { createBillingRoutes } from '../billing/billingRoutes.js';
 import { createChecklistRoutes } from '../checklist/checklistRoutes.js';
 import { createGuestClaimRoutes } from '../claims/guestClaimRoutes.js';
 import { createOwnerClaimRoutes } from '../claims/ownerClaimRoutes.js';
+import { createErrorPageHandler, prefersHtml } from '../guest/errorPage.js';
 import { createGuestRoutes } from '../guest/guestRoutes.js';
 import { createImageDownloadRoutes, createPhotoUploadRoutes } from '../images/imageRoutes.js';
 import { createInvitationRoutes } from '../invitations/invitationRoutes.js';
@@ -78,6 +79,7 @@ export function createApp(context, { validateResponses = false } = {}) {
   app.use(createSessionMiddleware(context));
   app.use(createRequestValidation({ validateResponses }));
   app.use(API_ROUTE_FACTORIES.map((createRoutes) => createRoutes(context)));
+  app.use(createErrorPageHandler(context, prefersHtml));
   app.use(sendProblem);
   return app;
 }

@@ -7,8 +7,11 @@ const INACTIVITY_TIMEOUT_MS = 60_000;
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-export const createHttpServer = (app) =>
-  createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).setTimeout(INACTIVITY_TIMEOUT_MS);
+export function createHttpServer(app, { databaseTimeoutMs }) {
+  // A request that waits for a pooled connection, then for a reply, has no traffic either.
+  const timeoutMs = Math.max(INACTIVITY_TIMEOUT_MS, 2 * databaseTimeoutMs);
+  return createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).setTimeout(timeoutMs);
+}
 
 /** Stops listening, lets the requests in progress finish, and destroys the connections left after `timeoutMs`. */
 export async function closeHttpServer(httpServer, timeoutMs) {
