@@ -155,7 +155,7 @@ describe('a deleted registry', () => {
 
     await runCleanupAfter(DAY_MS + 1);
 
-    for (const tableName of ['claims', 'images', 'invitations', 'viewEvents']) {
+    for (const tableName of ['claims', 'images', 'invitations', 'viewCounts', 'viewEvents']) {
       expect(await listRows(tableName, { registryId }), tableName).toEqual([]);
     }
     const tombstones = [

@@ -4,7 +4,7 @@ import { updateRegistry } from '../registries/registryRepository.js';
 
 const ERASURE_DELAY_MS = Duration.fromObject({ hours: 24 }).toMillis();
 
-const CONTENT_TABLES = ['claims', 'images', 'invitations', 'viewEvents'];
+const CONTENT_TABLES = ['claims', 'images', 'invitations', 'viewCounts', 'viewEvents'];
 
 const BLANK_REGISTRY = {
   title: '',

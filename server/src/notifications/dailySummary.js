@@ -4,7 +4,7 @@ import { listPremiumTimeZones, lockUser, updateUser } from '../account/userRepos
 import { getTranslator } from '../common/translations.js';
 import { runTransaction } from '../database/runTransaction.js';
 import { enqueueJob } from '../jobs/jobRepository.js';
-import { countViewsPerInterval } from '../stats/viewRepository.js';
+import { countViews } from '../stats/viewRepository.js';
 import { deliverPush } from './deliverPush.js';
 import { listPushTargets } from './pushTokenRepository.js';
 
@@ -46,7 +46,7 @@ function enqueueUserSummaries(database, userId, now) {
     const period = { start: user.lastSummaryAt ?? new Date(now - FIRST_SUMMARY_PERIOD_MS), end: now };
     const targets = await listSummaryTargets(transaction, { 'users.id': userId }, now);
     for (const { registryId, sessionTokenHash } of targets) {
-      const [viewCount] = await countViewsPerInterval(transaction, registryId, [period]);
+      const viewCount = await countViews(transaction, registryId, period);
       if (viewCount === 0) continue;
       const payload = { registryId, sessionTokenHash, viewCount };
       await enqueueJob(transaction, { type: 'sendDailySummary', payload, runAt: now });

@@ -1,4 +1,4 @@
-import { rangeRight } from 'es-toolkit';
+import { rangeRight, sumBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { isPremium } from '../account/userService.js';
 import { listActiveClaims } from '../claims/claimRepository.js';
@@ -6,7 +6,7 @@ import { ForbiddenError } from '../common/errors.js';
 import { listItems } from '../items/itemRepository.js';
 import { getOwnedRegistry } from '../registries/registryAccess.js';
 import { computeGiftStats } from './giftStats.js';
-import { countViewsPerInterval, getViewTotals } from './viewRepository.js';
+import { getViewTotals, listViewCounts } from './viewRepository.js';
 
 const CHART_DAY_COUNT = 30;
 
@@ -18,6 +18,13 @@ function listChartDays(now, timeZone) {
     const start = getDayStart(daysAgo);
     return { date: start.toISODate(), start: start.toJSDate(), end: getDayStart(daysAgo - 1).toJSDate() };
   });
+}
+
+function sumDayViews(day, viewCounts) {
+  const [startTime, endTime] = [day.start.getTime(), day.end.getTime()];
+  return sumBy(viewCounts, ({ periodStart, viewCount }) =>
+    periodStart.getTime() >= startTime && periodStart.getTime() < endTime ? viewCount : 0,
+  );
 }
 
 async function loadGiftStats(database, registryId) {
@@ -37,12 +44,12 @@ export async function loadStats({ database, clock }, { user, registryId }) {
 
   const chartDays = listChartDays(now, user.timeZone);
   const [viewCounts, viewTotals, giftStats] = await Promise.all([
-    countViewsPerInterval(database, registryId, chartDays),
+    listViewCounts(database, registryId, chartDays[0].start),
     getViewTotals(database, registryId),
     registry.hideClaims ? {} : loadGiftStats(database, registryId),
   ]);
   return {
-    days: chartDays.map(({ date }, index) => ({ date, viewCount: viewCounts[index] })),
+    days: chartDays.map((day) => ({ date: day.date, viewCount: sumDayViews(day, viewCounts) })),
     ...viewTotals,
     ...giftStats,
   };

@@ -1,3 +1,11 @@
+import { groupBy, sumBy } from 'es-toolkit';
+
+// `view_counts` totals the views per quarter hour, so that statistics take the same time for any number of views.
+// Every time zone's midnight falls on a quarter hour.
+const PERIOD_MS = 15 * 60 * 1000;
+
+const getPeriodStartTime = (view) => Math.floor(view.viewedAt / PERIOD_MS) * PERIOD_MS;
+
 export async function findLastViewTime(database, { registryId, visitorHash }) {
   const view = await database('viewEvents')
     .where({ registryId, visitorHash })
@@ -6,33 +14,48 @@ export async function findLastViewTime(database, { registryId, visitorHash }) {
   return view?.viewedAt;
 }
 
-export const insertViews = (database, views) => database('viewEvents').insert(views);
+/** @param {{ registryId: string, visitorHash: string, viewedAt: Date, isFirstView: boolean }[]} views Of one registry. */
+export async function insertViews(transaction, views) {
+  await transaction('viewEvents').insert(views.map(({ isFirstView, ...event }) => event));
+
+  const counts = Object.values(groupBy(views, getPeriodStartTime)).map((periodViews) => ({
+    registryId: periodViews[0].registryId,
+    periodStart: new Date(getPeriodStartTime(periodViews[0])),
+    viewCount: periodViews.length,
+    newVisitorCount: sumBy(periodViews, (view) => Number(view.isFirstView)),
+  }));
+  await transaction('viewCounts')
+    .insert(counts)
+    .onConflict()
+    .merge({
+      viewCount: transaction.raw('view_count + VALUES(view_count)'),
+      newVisitorCount: transaction.raw('new_visitor_count + VALUES(new_visitor_count)'),
+    });
+}
+
+/** Counts from `start`, included, to `end`, excluded. */
+export async function countViews(database, registryId, { start, end }) {
+  const { viewCount } = await database('viewEvents')
+    .where({ registryId })
+    .where('viewedAt', '>=', start)
+    .where('viewedAt', '<', end)
+    .count({ viewCount: '*' })
+    .first();
+  return viewCount;
+}
 
 export async function getViewTotals(database, registryId) {
-  const { totalViews, uniqueVisitors } = await database('viewEvents')
+  const totals = await database('viewCounts')
     .where({ registryId })
-    .count({ totalViews: '*' })
-    .sum({ uniqueVisitors: 'isFirstView' })
+    .sum({ totalViews: 'viewCount' })
+    .sum({ uniqueVisitors: 'newVisitorCount' })
     .first();
   // SUM returns a decimal string, or NULL without rows.
-  return { totalViews, uniqueVisitors: Number(uniqueVisitors) };
+  return { totalViews: Number(totals.totalViews), uniqueVisitors: Number(totals.uniqueVisitors) };
 }
 
-/**
- * Returns one count per interval, in one query.
- *
- * @param {{ start: Date, end: Date }[]} intervals Each includes `start` and excludes `end`.
- */
-export async function countViewsPerInterval(database, registryId, intervals) {
-  const counts = await database.first(
-    intervals.map(({ start, end }, index) =>
-      database('viewEvents')
-        .where({ registryId })
-        .where('viewedAt', '>=', start)
-        .where('viewedAt', '<', end)
-        .count()
-        .as(`interval${index}`),
-    ),
-  );
-  return intervals.map((_interval, index) => counts[`interval${index}`]);
-}
+export const listViewCounts = (database, registryId, start) =>
+  database('viewCounts')
+    .where({ registryId })
+    .where('periodStart', '>=', start)
+    .select('periodStart', 'viewCount');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { generateToken, hashToken } from '../../src/common/tokens.js';
+import { insertViews } from '../../src/stats/viewRepository.js';
 import { createGuest, createItem, createOwner, createRegistry, generateEmail, postClaim } from './clients.js';
 import { putInvitation } from './coOwners.js';
 import { uploadPhoto } from './photos.js';
@@ -28,11 +29,14 @@ export async function createPopulatedAccount(server) {
   const { tokenHash: sessionTokenHash } = await database('sessions').where({ userId }).first();
   await database('pushTokens').insert({ token: pushToken, platform: 'ios', sessionTokenHash });
   await database('purchases').insert({ id: randomUUID(), userId, expiresAt: new Date('2100-01-01') });
-  await database('viewEvents').insert({
-    registryId: registry.id,
-    visitorHash: hashToken(generateToken()),
-    viewedAt: clock.now(),
-  });
+  await insertViews(database, [
+    {
+      registryId: registry.id,
+      visitorHash: hashToken(generateToken()),
+      viewedAt: clock.now(),
+      isFirstView: true,
+    },
+  ]);
 
   await postClaim(createGuest(server), { registry, item, amount: 2000, contact: 'mamie@example.com' }).expect(
     201,
