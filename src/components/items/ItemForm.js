@@ -65,11 +65,10 @@ const ItemForm = ({ registry, item, sharedText, prefill, checklistEntryId, onAdd
     allowLeaving();
     navigation.goBack();
   };
-  const submitAndClose = useSingleSubmit(form, (values) => saveAndLeave(values, closeEditor));
-  const submitAndAddAnother = useSingleSubmit(form, (values) => saveAndLeave(values, onAddAnother));
+  const submitForm = useSingleSubmit(form, saveAndLeave);
   // A photo that is still being converted is not yet among the form's values.
-  const handleSave = () => photoSelection.then(submitAndClose);
-  const handleSaveAndAddAnother = () => photoSelection.then(submitAndAddAnother);
+  const handleSave = () => photoSelection.then(() => submitForm(closeEditor));
+  const handleSaveAndAddAnother = () => photoSelection.then(() => submitForm(onAddAnother));
 
   const addAnotherButton = !item && (
     <AppButton
