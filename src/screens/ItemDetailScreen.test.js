@@ -1,11 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
-import {
-  createOwnerWithRegistry,
-  getShopUrl,
-  openItemDetail,
-  waitForItems,
-} from '../../test/support/itemScreens';
+import { getShopUrl, openItemDetail, waitForItems } from '../../test/support/itemScreens';
+import { createOwnedRegistry } from '../../test/support/registryScreens';
 import { press, renderApp } from '../../test/support/renderApp';
 import { createClaim } from '../../test/support/serverApi';
 import { shortenPollInterval } from '../../test/support/shortenPollInterval';
@@ -14,7 +10,7 @@ import { CATEGORY_ILLUSTRATIONS } from '../constants/illustrations';
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
 async function createAccountWithItem(fields) {
-  const { owner, registry } = await createOwnerWithRegistry();
+  const { owner, registry } = await createOwnedRegistry();
   return { owner, registry, item: await owner.createItem(registry, fields) };
 }
 

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
-import {
-  createOwnerWithRegistry,
-  getShopUrl,
-  openItemEditor,
-  waitForFieldValue,
-  waitForItems,
-} from '../../test/support/itemScreens';
+import { getShopUrl, openItemEditor, waitForFieldValue, waitForItems } from '../../test/support/itemScreens';
+import { createOwnedRegistry } from '../../test/support/registryScreens';
 import { press, typeText } from '../../test/support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -37,7 +32,7 @@ let account;
 
 beforeEach(async () => {
   mockResponseGate.promise = null;
-  account = await createOwnerWithRegistry();
+  account = await createOwnedRegistry();
 });
 
 describe('fetching a product', () => {

@@ -1,12 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeShareIntent } from '../../dev/fakes/createFakeShareIntent';
-import {
-  createOwnerWithRegistry,
-  getShopUrl,
-  openItemEditor,
-  waitForFieldValue,
-  waitForItems,
-} from '../../test/support/itemScreens';
+import { getShopUrl, openItemEditor, waitForFieldValue, waitForItems } from '../../test/support/itemScreens';
+import { createOwnedRegistry } from '../../test/support/registryScreens';
 import { press, renderApp, typeText } from '../../test/support/renderApp';
 import { generateEmail, readSignInMail } from '../../test/support/serverApi';
 
@@ -20,7 +15,7 @@ function renderAppFromShare(options) {
 
 describe('sharing a product with the app', () => {
   it('opens one editor on a cold start, even if the share is reported twice', async () => {
-    const { owner } = await createOwnerWithRegistry();
+    const { owner } = await createOwnedRegistry();
     const { services } = await renderAppFromShare({ owner });
     await waitForFieldValue('Name', 'Compact stroller');
 
@@ -30,7 +25,7 @@ describe('sharing a product with the app', () => {
   });
 
   it('keeps the input of an open editor on a warm start', async () => {
-    const { services } = await openItemEditor(await createOwnerWithRegistry());
+    const { services } = await openItemEditor(await createOwnedRegistry());
     await typeText('Name', 'Wool blanket');
 
     await act(() => services.shareIntent.share(SHARED_TEXT));
@@ -41,7 +36,7 @@ describe('sharing a product with the app', () => {
   });
 
   it('asks which registry when there are several', async () => {
-    const { owner } = await createOwnerWithRegistry({ isPremium: true });
+    const { owner } = await createOwnedRegistry({}, { isPremium: true });
     const registry = await owner.createRegistry({ title: 'Baby shower' });
     await renderAppFromShare({ owner });
 

@@ -2,13 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import * as Linking from 'expo-linking';
 import {
-  createOwnerWithRegistry,
   getShopUrl,
   openItemDetail,
   openItemEditor,
   waitForFieldValue,
   waitForItems,
 } from '../../test/support/itemScreens';
+import { createOwnedRegistry } from '../../test/support/registryScreens';
 import { press, renderApp, typeText } from '../../test/support/renderApp';
 import { createClaim } from '../../test/support/serverApi';
 import { LIMITS } from '../api/generated/limits';
@@ -26,7 +26,7 @@ const PHOTO_URI = require.resolve('../../assets/notification-icon.png');
 let account;
 
 beforeEach(async () => {
-  account = await createOwnerWithRegistry();
+  account = await createOwnedRegistry();
 });
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { openTab } from '../../test/support/openTab';
 import { press, renderApp } from '../../test/support/renderApp';
 import { createClaim, createOwner, sendAnonymously } from '../../test/support/serverApi';
 
@@ -14,7 +15,7 @@ async function renderWithItem({ isPremium = true, pushPermission } = {}) {
 
 async function openSettings(options) {
   const app = await renderWithItem(options);
-  await press('Account');
+  await openTab('Account');
   await press(/^Notifications/);
   return app;
 }
@@ -56,7 +57,7 @@ describe('without a push gateway', () => {
     // Offline, so that the test server, which has a gateway, does not replace this user.
     const session = { token, user: { ...user, isPushAvailable: false } };
     await renderApp({ owner: { session }, settings: { isForcedOffline: true } });
-    await press('Account');
+    await openTab('Account');
   }
 
   it('the settings say that notifications are unavailable, and do not offer Upgrade', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { openTab } from '../../test/support/openTab';
 import { press, renderApp } from '../../test/support/renderApp';
 import { createOwner } from '../../test/support/serverApi';
 import { createBilling } from '../services/billing';
@@ -6,7 +7,7 @@ import { createBilling } from '../services/billing';
 async function openUpgrade({ isPremium, ...options } = {}) {
   const owner = await createOwner({ isPremium });
   const app = await renderApp({ owner, ...options });
-  await press('Account');
+  await openTab('Account');
   await press(/^Nidelle Plus/);
   return { owner, ...app };
 }

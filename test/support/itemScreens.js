@@ -1,13 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press, renderApp } from './renderApp';
-import { createOwner } from './serverApi';
 
 export const getShopUrl = (slug) => `${process.env.TEST_API_URL}/dev/shop/${slug}`;
-
-export async function createOwnerWithRegistry(ownerOptions) {
-  const owner = await createOwner(ownerOptions);
-  return { owner, registry: await owner.createRegistry() };
-}
 
 /** Renders the app and opens a blank ItemEditor. */
 export async function openItemEditor({ owner }) {

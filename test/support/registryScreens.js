@@ -3,8 +3,8 @@ import { press, renderApp } from './renderApp';
 import { createOwner } from './serverApi';
 
 /** Creates an owner with one registry, "Baby Martin", and applies `changes` to it. */
-export async function createOwnedRegistry(changes = {}) {
-  const owner = await createOwner();
+export async function createOwnedRegistry(changes = {}, ownerOptions = {}) {
+  const owner = await createOwner(ownerOptions);
   const { id } = await owner.createRegistry();
   return { owner, registry: await owner.send('PATCH', `/registries/${id}`, changes) };
 }

@@ -1,5 +1,9 @@
 const { randomInt, randomUUID } = require('node:crypto');
+const { Agent } = require('node:http');
 const axios = require('axios');
+
+// A long render blocks the event loop, after which a kept-alive socket may already be closed by the server.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 const generateEmail = () => `parent-${randomUUID().slice(0, 8)}@example.com`;
 
@@ -19,7 +23,15 @@ function createSender(token) {
       Authorization: token && `Bearer ${token}`,
     },
   });
-  return async (method, url, data) => (await client.request({ method, url, data })).data;
+  return (method, url, data) =>
+    client.request({ method, url, data }).then(
+      (response) => response.data,
+      // An axios error is circular, which crashes the Jest worker that reports it.
+      ({ message, response }) => {
+        const error = new Error(`${method} ${url} failed: ${response?.data.detail ?? message}`);
+        throw Object.assign(error, { status: response?.status });
+      },
+    );
 }
 
 const sendAnonymously = (...request) => createSender()(...request);
