@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import axios, { Axios } from 'axios';
+import { Axios } from 'axios';
 import * as Clipboard from 'expo-clipboard';
 import {
   createOwnedRegistry,
@@ -7,12 +7,10 @@ import {
   waitForServerRegistry,
 } from '../../test/support/registryScreens';
 import { press, typeText } from '../../test/support/renderApp';
-import { createClaim, generateClientAddress } from '../../test/support/serverApi';
+import { createClaim, createGuest } from '../../test/support/serverApi';
 import { shortenPollInterval } from '../../test/support/shortenPollInterval';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-
-const GUEST_COOKIE = `guest=${'a'.repeat(22)}`;
 
 const renderGifts = (owner) => renderRegistryScreen(owner, { tile: 'Gifts' });
 const findTab = (name) => screen.findByRole('tab', { name });
@@ -20,17 +18,10 @@ const findTab = (name) => screen.findByRole('tab', { name });
 /** Claims "Item 1", "Item 2" and so on, all from one browser. */
 async function createGifts(claims, registryChanges) {
   const { owner, registry } = await createOwnedRegistry(registryChanges);
+  const guest = createGuest();
   for (const [index, claim] of claims.entries()) {
     const item = await owner.createItem(registry, { name: `Item ${index + 1}` });
-    await axios.post(
-      `${process.env.TEST_API_URL}/claims`,
-      { slug: registry.shareSlug, itemId: item.id, giverName: 'Mamie', ...claim },
-      {
-        adapter: 'http',
-        proxy: false,
-        headers: { Cookie: GUEST_COOKIE, 'X-Forwarded-For': generateClientAddress() },
-      },
-    );
+    await guest.createClaim(registry, item, claim);
   }
   return { owner, registry };
 }

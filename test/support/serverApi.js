@@ -1,4 +1,4 @@
-const { randomInt, randomUUID } = require('node:crypto');
+const { randomBytes, randomInt, randomUUID } = require('node:crypto');
 const { Agent } = require('node:http');
 const axios = require('axios');
 
@@ -12,7 +12,7 @@ const generateClientAddress = () =>
   `2001:db8:${randomInt(65_536).toString(16)}:${randomInt(65_536).toString(16)}::1`;
 
 /** Returns `send(method, path, body)`, which resolves to the response body and rejects on an error status. */
-function createSender(token) {
+function createSender(headers) {
   const client = axios.create({
     baseURL: process.env.TEST_API_URL,
     adapter: 'http',
@@ -20,7 +20,7 @@ function createSender(token) {
     headers: {
       Accept: 'application/json',
       'X-Forwarded-For': generateClientAddress(),
-      Authorization: token && `Bearer ${token}`,
+      ...headers,
     },
   });
   return (method, url, data) =>
@@ -37,7 +37,7 @@ function createSender(token) {
 const sendAnonymously = (...request) => createSender()(...request);
 
 function createOwnerApi(session) {
-  const send = createSender(session.token);
+  const send = createSender({ Authorization: `Bearer ${session.token}` });
   return {
     session,
     user: session.user,
@@ -59,13 +59,16 @@ async function createOwner({ email = generateEmail(), locale = 'en', isPremium =
 const createDemoOwner = async ({ locale = 'en' } = {}) =>
   createOwnerApi(await sendAnonymously('POST', '/dev/demo-sessions', { locale }));
 
-const createClaim = (registry, item, fields) =>
-  sendAnonymously('POST', '/claims', {
-    slug: registry.shareSlug,
-    itemId: item.id,
-    giverName: 'Mamie',
-    ...fields,
-  });
+/** A guest whose claims all come from one browser. */
+function createGuest() {
+  const send = createSender({ Cookie: `guest=${randomBytes(16).toString('base64url')}` });
+  return {
+    createClaim: (registry, item, fields) =>
+      send('POST', '/claims', { slug: registry.shareSlug, itemId: item.id, giverName: 'Mamie', ...fields }),
+  };
+}
+
+const createClaim = (...parameters) => createGuest().createClaim(...parameters);
 
 /** Returns the code and the magic-link token of the newest sign-in mail to `email`. */
 async function readSignInMail(email) {
@@ -77,6 +80,7 @@ async function readSignInMail(email) {
 module.exports = {
   createClaim,
   createDemoOwner,
+  createGuest,
   createOwner,
   generateClientAddress,
   generateEmail,
